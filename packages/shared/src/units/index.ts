@@ -1,0 +1,3 @@
+export * from './quantities';
+export * from './typed-numbers';
+export * from './wording';
