@@ -1,3 +1,4 @@
 export * from './contracts';
 export * from './dates';
+export * from './form-changes';
 export * from './units';

@@ -1,5 +1,7 @@
 import { z } from 'zod';
-import { idSchema, optional, requiredTextSchema } from './fields';
+import { daySchema, idSchema, optional, requiredTextSchema } from './fields';
+import { planSchema, type Plan } from './planning';
+import { EQUIPMENT } from './training-log';
 
 export const CHAT_MAX_LENGTH = 1000;
 
@@ -19,12 +21,15 @@ export const newChatMessageSchema = z.object({
 });
 export type NewChatMessage = z.infer<typeof newChatMessageSchema>;
 
-/** `leftId` and `rightId` name two analyses, or two progress photos. */
-export const newComparisonSchema = z.object({
+/** Two analyses, or two progress photos, in either order. */
+export const recordPairSchema = z
+  .object({ leftId: idSchema, rightId: idSchema })
+  .refine(({ leftId, rightId }) => leftId !== rightId, 'Pick two different ones to compare.');
+export type RecordPair = z.infer<typeof recordPairSchema>;
+
+export const newComparisonSchema = recordPairSchema.safeExtend({
   id: idSchema,
   kind: z.enum(['video', 'photo']),
-  leftId: idSchema,
-  rightId: idSchema,
 });
 export type NewComparison = z.infer<typeof newComparisonSchema>;
 
@@ -32,4 +37,27 @@ export interface Comparison extends NewComparison {
   updatedAt: string;
   feedback: string;
   createdAt: string;
+}
+
+export const PLAN_DAYS = { min: 2, max: 6 } as const;
+
+const planDaysMessage = `Choose ${PLAN_DAYS.min} to ${PLAN_DAYS.max} days a week.`;
+
+export const planRequestSchema = z.object({
+  goal: planSchema.shape.goal,
+  daysPerWeek: z
+    .int(planDaysMessage)
+    .min(PLAN_DAYS.min, planDaysMessage)
+    .max(PLAN_DAYS.max, planDaysMessage),
+  /** Bodyweight exercises are always allowed, so this may be empty. */
+  equipment: z.array(z.enum(EQUIPMENT)).max(EQUIPMENT.length),
+  /** The lifter's own day, from which their recent training is counted. */
+  date: optional(daySchema),
+});
+export type PlanRequest = z.infer<typeof planRequestSchema>;
+
+/** A generated plan. The server keeps nothing: the app saves it as a Plan if the lifter wants it. */
+export interface PlanPreview extends Pick<Plan, 'goal' | 'daysPerWeek' | 'days'> {
+  /** Why the plan is built this way, and how to progress on it. */
+  rationale: string;
 }
