@@ -1,3 +1,4 @@
+export * from './catalogue';
 export * from './contracts';
 export * from './dates';
 export * from './form-changes';
