@@ -1,0 +1,4 @@
+export { drawnClip, emptyRoomClip } from './clip';
+export type { DrawnSet, Fault, Movement, Style } from './set';
+export { strokesOf } from './timeline';
+export { drawnTracks } from './tracks';

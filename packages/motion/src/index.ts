@@ -1,0 +1,1 @@
+export type { Keypoint, PlateTrack, Point, PoseFrame, Tracks } from './tracks';
