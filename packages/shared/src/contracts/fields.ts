@@ -12,8 +12,8 @@ export const instantSchema = z.iso
   .datetime({ offset: true, error: 'Use an ISO time, such as 2027-01-08T09:30:00Z.' })
   .transform((instant) => new Date(instant).toISOString());
 
-// PostgreSQL can store neither NUL nor half of an emoji, which a length-capped input can leave.
-const storable = (value: string) => value.replace(/[\0\p{Surrogate}]/gu, '');
+/** PostgreSQL can store neither NUL nor half of an emoji, which a length-capped input can leave. */
+export const storable = (value: string) => value.replace(/[\0\p{Surrogate}]/gu, '');
 
 /** Text that a person typed. */
 export const textSchema = (max: number) =>

@@ -1,0 +1,3 @@
+export * from './ai-client';
+export * from './ai-error';
+export type * from './briefs';
