@@ -1,0 +1,112 @@
+import { describe, expect, it } from 'vitest';
+import { MUSCLE_GROUPS } from '../contracts';
+import { shiftDay } from '../dates';
+import { describeSuggestion, muscleWeek, suggestDays } from '.';
+import { set, times, workout } from './test-logs';
+
+const THURSDAY = '2024-03-14';
+const ago = (days, sets, more?) => workout(shiftDay(THURSDAY, -days), sets, more);
+
+describe('muscle volume', () => {
+  const setsByGroup = (workouts, custom?) =>
+    Object.fromEntries(
+      muscleWeek(workouts, THURSDAY, custom)
+        .filter(({ sets }) => sets)
+        .map(({ group, sets }) => [group, sets]),
+    );
+
+  it.each([
+    [3, 'neglected'],
+    [4, 'balanced'],
+    [20, 'balanced'],
+    [21, 'overworked'],
+  ])('of %d sets is %s', (count, status) => {
+    const [chest] = muscleWeek([ago(0, { 'Bench Press': times(count) })], THURSDAY);
+    expect(chest).toMatchObject({ group: 'chest', sets: count, status });
+  });
+
+  it('counts a set once for each primary group', () => {
+    expect(setsByGroup([ago(0, { Deadlift: times(1) })])).toEqual({ legs: 1, back: 1 });
+  });
+
+  it('counts work sets, loaded or not, and nothing else', () => {
+    const skipped = [set(60, 5, { warmup: true }), set(140, 0), set(100, 5, { done: false })];
+    const sets = { Squat: [...skipped, ...times(3)], 'Push-up': times(2, set(0, 20)) };
+    expect(setsByGroup([ago(0, sets)])).toMatchObject({ legs: 3, chest: 2 });
+  });
+
+  it('covers today and the six days before', () => {
+    const workouts = [-1, 0, 6, 7].map((days) => ago(days, { Squat: times(1) }));
+    expect(setsByGroup(workouts)).toEqual({ legs: 2 });
+  });
+
+  it("uses a workout's own groups only for an unknown exercise", () => {
+    const given = (name) => ({ name, muscleGroups: ['Core', 'core', 'toes'], sets: times(1) });
+    const workouts = [ago(0, {}, { exercises: [given('Squat'), given('Keg Toss X')] })];
+    const own = { id: 'c', name: 'keg toss x', muscleGroups: ['back'], loadKind: 'weighted' };
+    expect(setsByGroup(workouts)).toEqual({ legs: 1, core: 1 });
+    expect(setsByGroup(workouts, [own])).toEqual({ legs: 1, back: 1 });
+  });
+
+  it('lists the exercises behind a count, aliases together', () => {
+    const workouts = [
+      ago(0, { Deadlift: times(2), squat: times(2) }),
+      ago(2, { 'Squat (Barbell)': times(3) }),
+    ];
+    const legs = muscleWeek(workouts, THURSDAY).at(-1);
+    expect(legs.exercises.map(({ sets }) => sets)).toEqual([5, 2]);
+  });
+});
+
+describe('suggestions', () => {
+  const suggest = (workouts, more?) =>
+    suggestDays({ workouts, today: THURSDAY, nowMs: Date.parse(`${THURSDAY}T10:00Z`), ...more });
+  const benchDays = (...days) => days.map((day) => ago(day, { 'Bench Press': times(2) }));
+
+  it('list every group for a new lifter', () => {
+    expect(suggest([])[0]).toMatchObject({ rest: false, groups: MUSCLE_GROUPS, trained: false });
+  });
+
+  it("have legs after a week without leg sets, even after today's workout", () => {
+    const [today] = suggest([ago(7, { Squat: times(10) }), ...benchDays(0, 4)]);
+    expect(today.groups).toContain('legs');
+    expect(today.groups).not.toContain('chest');
+    expect(today.trained).toBe(true);
+  });
+
+  it('leave out a neglected group until 48 hours have passed', () => {
+    const squats = (endedAt) => [ago(2, { Squat: times(2) }, { endedAt })];
+    expect(suggest(squats('2024-03-12T10:01:00.000Z'))[0].groups).not.toContain('legs');
+    expect(suggest(squats('2024-03-12T10:00:00.000Z'))[0].groups.at(-1)).toBe('legs');
+  });
+
+  it('are rest after three training days, whatever is neglected or scheduled', () => {
+    const legDay = { label: 'Legs', exercises: [] };
+    const [today, tomorrow] = suggest(benchDays(1, 2, 3), { scheduledOn: () => legDay });
+    expect(today).toMatchObject({ rest: true, groups: [], scheduled: legDay });
+    expect(describeSuggestion(today).title).toBe('Rest day');
+    expect(tomorrow.rest).toBe(false);
+  });
+
+  it('take no workout without a counted set as a training day', () => {
+    const warmupOnly = ago(2, { Squat: [set(60, 5, { warmup: true })] });
+    expect(suggest([...benchDays(1, 3), warmupOnly])[0].rest).toBe(false);
+  });
+
+  it('spread the neglected groups over the week ahead', () => {
+    const week = suggest([]);
+    expect(week).toHaveLength(8);
+    expect(week.slice(1, 4).map((day) => describeSuggestion(day).title)).toEqual([
+      'Biceps, triceps, core and legs',
+      'Legs',
+      'Rest day',
+    ]);
+  });
+
+  it('expect the schedule to be followed in the week ahead', () => {
+    const legDay = { label: 'Legs', exercises: [{ name: 'Squat', sets: 5, reps: '5' }] };
+    const week = suggest([], { scheduledOn: (date) => (date === '2024-03-15' ? legDay : 'rest') });
+    const legsDue = week.filter((day) => day.groups.includes('legs')).map((day) => day.date);
+    expect(legsDue).toEqual([THURSDAY, '2024-03-15']);
+  });
+});

@@ -1,0 +1,115 @@
+import { MUSCLE_GROUPS, type MuscleGroup, type PlanDay, type Workout } from '../contracts';
+import { shiftDay } from '../dates';
+import { capitalize, listOf } from '../units';
+import { liftOf, type CustomExercises } from './lifts';
+import { BALANCED_SETS, muscleStatus, muscleVolume } from './muscles';
+import { datedWithin } from './series';
+import { digestWorkout, hasCountedSet } from './workouts';
+
+const HOUR_MS = 3_600_000;
+const RECOVERY_HOURS = 48;
+const DAYS_BEFORE_REST = [1, 2, 3];
+/** How many of a day's suggested groups the following days take as trained. */
+const GROUPS_PER_DAY = 3;
+
+export interface DaySuggestion {
+  date: string;
+  /** The three days before were all training days. */
+  rest: boolean;
+  /** Neglected and rested for 48 hours, the fewest sets first. None on a rest day. */
+  groups: MuscleGroup[];
+  /** What the weekly schedule has for the day. */
+  scheduled?: PlanDay | 'rest';
+  /** The day already has a workout with a counted set. */
+  trained: boolean;
+}
+
+export interface SuggestionInput {
+  workouts: readonly Workout[];
+  today: string;
+  nowMs: number;
+  custom?: CustomExercises;
+  scheduledOn?: (date: string) => DaySuggestion['scheduled'];
+}
+
+/** A workout, logged or expected. */
+interface Session {
+  date: string;
+  atMs: number;
+  volume: readonly { group: MuscleGroup; sets: number }[];
+}
+
+function dueGroups(sessions: readonly Session[], date: string, atMs: number): MuscleGroup[] {
+  const work = datedWithin(sessions, shiftDay(date, -6), date).flatMap((session) =>
+    session.volume.map(({ group, sets }) => ({ group, sets, atMs: session.atMs })),
+  );
+  return MUSCLE_GROUPS.map((group) => {
+    const own = work.filter((item) => item.group === group && item.sets > 0);
+    return {
+      group,
+      sets: own.reduce((total, item) => total + item.sets, 0),
+      rested: own.every((item) => atMs - item.atMs >= RECOVERY_HOURS * HOUR_MS),
+    };
+  })
+    .filter(({ sets, rested }) => rested && muscleStatus(sets) === 'neglected')
+    .sort((a, b) => a.sets - b.sets)
+    .map(({ group }) => group);
+}
+
+/** What a lifter who follows the day's suggestion would train, or `null` for nothing. */
+function expectedVolume(day: DaySuggestion, custom?: CustomExercises): Session['volume'] | null {
+  if (day.trained || day.rest || day.scheduled === 'rest') return null;
+  if (day.scheduled) {
+    return day.scheduled.exercises.flatMap(({ name, sets }) =>
+      (liftOf(name, custom).muscleGroups ?? []).map((group) => ({ group, sets })),
+    );
+  }
+  if (!day.groups.length) return null;
+  return day.groups.slice(0, GROUPS_PER_DAY).map((group) => ({ group, sets: BALANCED_SETS.least }));
+}
+
+/** Suggestions for today and the days after it. Each later day assumes the earlier are followed. */
+export function suggestDays(
+  { workouts, today, nowMs, custom, scheduledOn }: SuggestionInput,
+  daysAhead = 7,
+): [today: DaySuggestion, ...ahead: DaySuggestion[]] {
+  const sessions: Session[] = datedWithin(workouts, shiftDay(today, -6), shiftDay(today, daysAhead))
+    .filter(hasCountedSet)
+    .map((workout) => ({
+      date: workout.date,
+      atMs: Date.parse(digestWorkout(workout).at),
+      volume: muscleVolume([workout], custom),
+    }));
+  const isTrainingDay = (date: string) => sessions.some((session) => session.date === date);
+
+  const suggest = (offset: number): DaySuggestion => {
+    const date = shiftDay(today, offset);
+    const atMs = nowMs + offset * 24 * HOUR_MS;
+    const rest = DAYS_BEFORE_REST.every((days) => isTrainingDay(shiftDay(date, -days)));
+    const day = {
+      date,
+      rest,
+      groups: rest ? [] : dueGroups(sessions, date, atMs),
+      scheduled: scheduledOn?.(date),
+      trained: isTrainingDay(date),
+    };
+    const volume = expectedVolume(day, custom);
+    if (volume) sessions.push({ date, atMs, volume });
+    return day;
+  };
+  return [suggest(0), ...Array.from({ length: daysAhead }, (_, index) => suggest(index + 1))];
+}
+
+/** A suggestion in words. */
+export function describeSuggestion({ rest, groups }: DaySuggestion) {
+  if (rest) {
+    return { title: 'Rest day', reason: 'It follows three training days in a row.' };
+  }
+  if (!groups.length) {
+    return { title: 'Your choice', reason: 'Every muscle group is on track or still recovering.' };
+  }
+  return {
+    title: capitalize(listOf(groups)),
+    reason: `Under ${BALANCED_SETS.least} sets in 7 days, and none in the last ${RECOVERY_HOURS} hours.`,
+  };
+}
