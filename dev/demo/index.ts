@@ -1,0 +1,1 @@
+export { generateHistory, historyRecords, type History } from './history';
