@@ -24,6 +24,8 @@ const sealed =
 
 /** The `AiClient` for whichever provider the operator has set. */
 export function createProviderAi(settings: AiSettings): AiClient {
+  // The SDK would write these straight to the console, on every call.
+  globalThis.AI_SDK_LOG_WARNINGS = false;
   const ask = createAsker(settings);
   return {
     analyzeLift: sealed(async (brief, signal) => {
