@@ -1,1 +1,4 @@
 export type { Keypoint, PlateTrack, Point, PoseFrame, Tracks } from './tracks';
+export { makePlaybackCopy } from './video/playback-copy';
+export { probeVideo, type VideoInfo } from './video/probe';
+export { VideoError, type VideoErrorCode } from './video/video-error';

@@ -1,0 +1,79 @@
+/** One upright picture, as BT.709 4:2:0: a brightness plane, then two half-size colour planes. */
+export interface Frame {
+  atSec: number;
+  width: number;
+  height: number;
+  planes: Uint8Array;
+}
+
+export const frameAt = (frames: Frame[], atSec: number) =>
+  frames.reduce((a, b) => (Math.abs(b.atSec - atSec) < Math.abs(a.atSec - atSec) ? b : a));
+
+export interface Plane {
+  width: number;
+  height: number;
+  values: Uint8Array;
+}
+
+export function planesOf({ width, height, planes }: Frame): [luma: Plane, blue: Plane, red: Plane] {
+  const pixels = width * height;
+  const half = { width: width / 2, height: height / 2 };
+  return [
+    { width, height, values: planes.subarray(0, pixels) },
+    { ...half, values: planes.subarray(pixels, pixels * 1.25) },
+    { ...half, values: planes.subarray(pixels * 1.25) },
+  ];
+}
+
+/** The value between pixels, whose centres lie at halves. Past an edge it is the edge's value. */
+export function sample({ width, height, values }: Plane, x: number, y: number): number {
+  const across = Math.min(Math.max(x - 0.5, 0), width - 1.001);
+  const down = Math.min(Math.max(y - 0.5, 0), height - 1.001);
+  const column = across | 0;
+  const row = down | 0;
+  const right = across - column;
+  const at = row * width + column;
+  const top = (values[at] ?? 0) * (1 - right) + (values[at + 1] ?? 0) * right;
+  const bottom = (values[at + width] ?? 0) * (1 - right) + (values[at + width + 1] ?? 0) * right;
+  return top + (bottom - top) * (down - row);
+}
+
+/** A grid of places in a frame: the corner it starts from, and the step between them. */
+export interface Grid {
+  left: number;
+  top: number;
+  stepX: number;
+  stepY: number;
+  columns: number;
+  rows: number;
+}
+
+/** Red, green and blue at each place of the grid, row by row. Black outside the frame. */
+export function toRgb(frame: Frame, grid: Grid): Uint8ClampedArray {
+  const { left, top, stepX, stepY, columns, rows } = grid;
+  const [luma, blues, reds] = planesOf(frame);
+  const rgb = new Uint8ClampedArray(columns * rows * 3);
+  // When shrinking, four spread taps keep noise and fine texture from flickering.
+  const spread = Math.max(0, stepY - 1) / 4;
+  for (let row = 0; row < rows; row++) {
+    const y = top + (row + 0.5) * stepY;
+    if (y < 0 || y > frame.height) continue;
+    for (let column = 0; column < columns; column++) {
+      const x = left + (column + 0.5) * stepX;
+      if (x < 0 || x > frame.width) continue;
+      const taps =
+        sample(luma, x - spread, y - spread) +
+        sample(luma, x + spread, y - spread) +
+        sample(luma, x - spread, y + spread) +
+        sample(luma, x + spread, y + spread);
+      const grey = (taps / 4 - 16) * 1.1644;
+      const blue = sample(blues, x / 2, y / 2) - 128;
+      const red = sample(reds, x / 2, y / 2) - 128;
+      const at = (row * columns + column) * 3;
+      rgb[at] = grey + 1.7927 * red;
+      rgb[at + 1] = grey - 0.2132 * blue - 0.5329 * red;
+      rgb[at + 2] = grey + 2.1124 * blue;
+    }
+  }
+  return rgb;
+}

@@ -1,0 +1,4 @@
+// `npm run model`
+import { ensureModel } from './ensure-model';
+
+ensureModel();
