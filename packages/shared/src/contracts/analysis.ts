@@ -65,6 +65,8 @@ export interface FormAnalysis extends Advice {
   /** What the AI saw in the pictures. These are not measurements, and are shown apart. */
   observations: string[];
   voiceoverText: string;
+  /** When the lifter last ticked or unticked a cue. */
+  cuesTickedAt?: string;
 }
 
 export const newAnalysisSchema = z.object({

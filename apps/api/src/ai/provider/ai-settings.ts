@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { SetupError } from '../../settings';
 
 const PROVIDER_KINDS = ['openai-compatible', 'openai', 'anthropic', 'google'] as const;
 
@@ -40,5 +41,5 @@ export function readAiSettings(env: Record<string, string | undefined>): AiSetti
   const { data, error } = aiSettingsSchema.safeParse(Object.fromEntries(given));
   if (data) return data;
   const problems = error.issues.map(({ path, message }) => `${path.join()} ${message}`);
-  throw new Error(`${problems.join('; ')}. See docs/ai-provider.md.`);
+  throw new SetupError(`${problems.join('; ')}. See docs/ai-provider.md.`);
 }

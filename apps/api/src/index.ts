@@ -1,0 +1,11 @@
+export { startApi } from './api';
+export type { ServerParts } from './core.module';
+export { unreachableDatabase } from './database/migrate';
+export { UserDatabase } from './database/user-database';
+export { withForkedWorker } from './entries/fork-worker';
+export { requireFfmpeg } from './entries/prerequisites';
+export { runProcess, type Running } from './entries/run-process';
+export { MediaLibrary } from './media/media-library';
+export { RecordStore } from './records/record-store';
+export { readSettings, SetupError, type Settings } from './settings';
+export { startWorker } from './worker';

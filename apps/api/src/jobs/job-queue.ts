@@ -1,0 +1,129 @@
+import { setMaxListeners } from 'node:events';
+import {
+  Inject,
+  Injectable,
+  type BeforeApplicationShutdown,
+  type OnModuleInit,
+} from '@nestjs/common';
+import PgBoss from 'pg-boss';
+import { SYSTEM_DATABASE, type SystemDatabase } from '../database/database';
+import { withSchemaLock } from '../database/migrate';
+import { LIFTER_ROLE } from '../database/row-security';
+import type { WriteScope } from '../database/user-database';
+import { isSessionRefused } from '../http/api-error';
+import { LOG, type Log } from '../log';
+import { SETTINGS, type Settings } from '../settings';
+import { definedJobs, type JobHandler, type JobKind } from './job-kind';
+import { listenForJobs, WAKE_CHANNEL } from './wake-ups';
+
+const MAINTENANCE_SEC = 5;
+const SHUTDOWN_MS = 10_000;
+
+const policyOf = ({ expireInSeconds, retryLimit, retryDelay = 0 }: JobKind<object>) => ({
+  expireInSeconds,
+  retryLimit,
+  retryDelay,
+});
+
+/** Jobs run at least once, on any worker, so a handler has to be safe to repeat. */
+@Injectable()
+export class JobQueue implements OnModuleInit, BeforeApplicationShutdown {
+  private readonly boss: PgBoss;
+  private readonly shutdown = new AbortController();
+  private readonly workerIds = new Map<string, string[]>();
+  private listening?: Promise<void>;
+
+  constructor(
+    @Inject(SYSTEM_DATABASE) private readonly db: SystemDatabase,
+    @Inject(SETTINGS) private readonly settings: Settings,
+    @Inject(LOG) private readonly log: Log,
+  ) {
+    this.boss = new PgBoss({
+      db: { executeSql: (text, values) => db.$client.query(text, values) },
+      maintenanceIntervalSeconds: MAINTENANCE_SEC,
+      archiveCompletedAfterSeconds: 3600,
+      deleteAfterDays: 1,
+    });
+    this.boss.on('error', (err) => log.warn({ err }, 'The job queue could not reach the database'));
+    setMaxListeners(0, this.shutdown.signal);
+  }
+
+  onModuleInit(): Promise<void> {
+    return withSchemaLock(this.db, async () => {
+      await this.boss.start();
+      for (const { name } of definedJobs()) await this.boss.createQueue(name);
+      // Enough to add a job, and too little to read anyone's.
+      await this.db.$client.query(
+        `grant usage on schema pgboss to ${LIFTER_ROLE};
+         grant select on pgboss.queue to ${LIFTER_ROLE};
+         grant insert, select (id) on pgboss.job to ${LIFTER_ROLE}`,
+      );
+    });
+  }
+
+  async beforeApplicationShutdown(): Promise<void> {
+    const stopped = this.boss.stop({ timeout: SHUTDOWN_MS });
+    this.shutdown.abort();
+    await Promise.all([stopped, this.listening]);
+  }
+
+  /** Queues a job for the scope's lifter, if and when the scope commits. Higher priority goes first. */
+  async send<Data extends object>(
+    { userId, tx }: WriteScope,
+    kind: JobKind<Data>,
+    data: Data,
+    options: Pick<PgBoss.SendOptions, 'priority' | 'startAfter'> = {},
+  ): Promise<void> {
+    const db: PgBoss.Db = { executeSql: (text, values) => tx.$client.query(text, values) };
+    await this.boss.send(kind.name, { ...data, userId }, { ...policyOf(kind), ...options, db });
+    await tx.$client.query('select pg_notify($1, $2)', [WAKE_CHANNEL, kind.name]);
+  }
+
+  /** Takes jobs of this kind, `concurrency` at a time, until the process shuts down. */
+  async work<Data extends object>(
+    kind: JobKind<Data>,
+    concurrency: number,
+    handle: JobHandler<Data & { userId: string }>,
+  ): Promise<void> {
+    const workers = Array.from({ length: concurrency }, () =>
+      this.boss.work<Data & { userId: string }>(
+        kind.name,
+        { includeMetadata: true },
+        async (jobs) => {
+          for (const job of jobs) await this.run(job, handle);
+        },
+      ),
+    );
+    this.workerIds.set(kind.name, await Promise.all(workers));
+    this.listening ??= listenForJobs(
+      this.settings.databaseUrl,
+      (queue) => this.wake(queue),
+      this.shutdown.signal,
+    );
+  }
+
+  /** Has one of the workers run `handle` at each time of the cron expression. */
+  async repeat(kind: JobKind<object>, cron: string, handle: () => Promise<void>): Promise<void> {
+    await this.boss.schedule(kind.name, cron, {}, policyOf(kind));
+    await this.work(kind, 1, handle);
+  }
+
+  private async run<Data>(job: PgBoss.JobWithMetadata<Data>, handle: JobHandler<Data>) {
+    const { signal } = this.shutdown;
+    try {
+      await handle(job.data, { signal, isLastTry: job.retryCount >= job.retryLimit });
+    } catch (err) {
+      if (isSessionRefused(err)) return;
+      if (!signal.aborted) this.log.error({ err, queue: job.name }, 'Job failed');
+      // pg-boss stores what is thrown, and the original may quote a lifter's data.
+      throw new Error('The job failed. The worker has logged why.');
+    } finally {
+      // Left alone, pg-boss waits out its polling interval before it looks for the next job.
+      this.wake(job.name);
+    }
+  }
+
+  private wake(queue: string): void {
+    for (const id of this.workerIds.get(queue) ?? []) this.boss.notifyWorker(id);
+  }
+}

@@ -1,0 +1,20 @@
+import 'reflect-metadata';
+import { Module } from '@nestjs/common';
+import { NestFactory } from '@nestjs/core';
+import { CoreModule, type ServerParts } from './core.module';
+import { HousekeepingModule } from './housekeeping/housekeeping.module';
+import { LOG, type Log } from './log';
+
+/** These modules call `JobQueue.work` in `onApplicationBootstrap`. The API imports none of them. */
+@Module({ imports: [HousekeepingModule] })
+class WorkerModule {}
+
+/** Migrates the database, then takes jobs. */
+export async function startWorker(parts: ServerParts) {
+  const app = await NestFactory.createApplicationContext(
+    { module: WorkerModule, imports: [CoreModule.of(parts)] },
+    { logger: false, abortOnError: false },
+  );
+  app.get<Log>(LOG).info('The worker is taking jobs');
+  return { app, close: () => app.close() };
+}
