@@ -1,4 +1,4 @@
-import type { PullAnswer, RecordType, WireRecord } from '@midfoot/shared';
+import type { PullAnswer, RecordType } from '@midfoot/shared';
 import { and, between, eq, inArray, lt, sql } from 'drizzle-orm';
 import { readAccount } from '../accounts/read-account';
 import type { ReadScope } from '../database/user-database';
