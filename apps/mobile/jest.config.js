@@ -1,0 +1,16 @@
+// Libraries that ship only ES modules, which Jest has to compile.
+const esModules = 'uuid|d3-|internmap|gifted-charts-core|@shopify/flash-list';
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: ['ios', 'android'].map((platform) => ({
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+    testMatch: ['<rootDir>/{src,test}/**/*.test.{ts,tsx}'],
+    setupFiles: ['<rootDir>/test/native-modules.tsx'],
+    transformIgnorePatterns: require(
+      `jest-expo/${platform}/jest-preset`,
+    ).transformIgnorePatterns.map((pattern) => pattern.replace('(?!(', `(?!(${esModules}|`)),
+  })),
+};

@@ -1,0 +1,4 @@
+export * from './errors';
+export * from './query-client';
+export * from './request';
+export * from './session';

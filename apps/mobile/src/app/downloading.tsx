@@ -1,0 +1,1 @@
+export { FirstDownloadScreen as default } from '@/features/account/first-download-screen';

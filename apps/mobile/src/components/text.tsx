@@ -1,0 +1,52 @@
+import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import { themedStyles, typeScale, type TextKind, type Tone } from '@/theme';
+
+export interface TextProps extends NativeTextProps {
+  kind?: TextKind;
+  tone?: Tone;
+  centered?: boolean;
+  /** Digits of one width, for timers and columns of figures. */
+  tabular?: boolean;
+}
+
+export function Text({
+  kind = 'body',
+  tone = 'ink',
+  centered,
+  tabular,
+  style,
+  ...rest
+}: TextProps) {
+  const tones = useTones();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={typeScale[kind].fontSize > 20 ? 1.4 : 2}
+      style={[
+        styles[kind],
+        tones[tone],
+        centered && styles.centered,
+        tabular && styles.tabular,
+        style,
+      ]}
+      {...rest}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  ...typeScale,
+  centered: { textAlign: 'center' },
+  tabular: { fontVariant: ['tabular-nums'] },
+});
+
+const useTones = themedStyles((palette) => ({
+  ink: { color: palette.ink },
+  soft: { color: palette.soft },
+  faint: { color: palette.faint },
+  onFill: { color: palette.onFill },
+  accent: { color: palette.accent },
+  good: { color: palette.good },
+  caution: { color: palette.caution },
+  bad: { color: palette.bad },
+  gold: { color: palette.gold },
+}));

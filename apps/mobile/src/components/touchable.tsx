@@ -1,0 +1,50 @@
+import { useRef, type ReactNode } from 'react';
+import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { DISABLED_OPACITY, themedStyles } from '@/theme';
+
+const DOUBLE_TAP_MS = 400;
+
+export interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
+  onPress?: () => unknown;
+  /** How a press shows: controls shrink, and full-width rows change their fill. */
+  feedback?: 'shrink' | 'fill';
+  /** For steppers and toggles. Otherwise a double tap counts once. */
+  repeatable?: boolean;
+  style?: StyleProp<ViewStyle>;
+  children?: ReactNode;
+}
+
+export function Touchable({
+  onPress,
+  feedback = 'shrink',
+  repeatable,
+  disabled,
+  style,
+  ...rest
+}: TouchableProps) {
+  const styles = useStyles();
+  const lastPress = useRef(-Infinity);
+
+  function press() {
+    const now = performance.now();
+    if (!repeatable && now - lastPress.current < DOUBLE_TAP_MS) return;
+    lastPress.current = now;
+    onPress?.();
+  }
+
+  return (
+    <Pressable
+      role="button"
+      disabled={disabled}
+      onPress={press}
+      style={({ pressed }) => [style, pressed && styles[feedback], disabled && styles.disabled]}
+      {...rest}
+    />
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  shrink: { opacity: 0.8, transform: [{ scale: 0.97 }] },
+  fill: { backgroundColor: palette.pressed },
+  disabled: { opacity: DISABLED_OPACITY },
+}));

@@ -1,0 +1,113 @@
+import { SINGLETON_ID, weight } from '@midfoot/shared';
+import { useState } from 'react';
+import {
+  Button,
+  Column,
+  confirmUnlikely,
+  FadeIn,
+  Inline,
+  ProgressBar,
+  Screen,
+  Text,
+  Wordmark,
+} from '@/components';
+import { signOut } from '@/features/account/account-actions';
+import { saveRecord } from '@/sync';
+import { space } from '@/theme';
+import { useProfileForm } from './profile-form';
+import { BodyQuestions, LevelQuestion, NameQuestion, TrainingQuestions } from './profile-questions';
+
+const PAGES = [
+  {
+    title: 'What should we call you?',
+    reason: 'Others see this name only on the leaderboard of a challenge that you join.',
+    Questions: NameQuestion,
+  },
+  {
+    title: 'How long have you been lifting?',
+    reason:
+      'Your coaching is worded for your level. Your score is measured the same way for everyone.',
+    Questions: LevelQuestion,
+  },
+  {
+    title: 'What do you train for?',
+    reason: 'Pick any that fit. They shape the plans that the coach writes for you.',
+    Questions: TrainingQuestions,
+  },
+  {
+    title: 'Kilos or pounds?',
+    reason: 'You can switch at any time. Your weight is the first point on your body chart.',
+    Questions: BodyQuestions,
+  },
+] as const;
+
+const isLikelyBodyWeight = (kg: number) => kg >= 25 && kg <= 300;
+
+export function OnboardingScreen() {
+  const [step, setStep] = useState(0);
+  const { control, trigger, handleSubmit } = useProfileForm();
+  const { title, reason, Questions } = PAGES[step] ?? PAGES[0];
+  const isLast = step === PAGES.length - 1;
+
+  const finish = handleSubmit(async (answers) => {
+    const { bodyWeight, units } = answers;
+    if (bodyWeight && !isLikelyBodyWeight(bodyWeight)) {
+      if (
+        !(await confirmUnlikely(`${weight.format(bodyWeight, units)} is an unusual body weight.`))
+      )
+        return;
+    }
+    saveRecord('profile', { ...answers, id: SINGLETON_ID, createdAt: new Date().toISOString() });
+  });
+
+  async function advance() {
+    if (isLast) await finish();
+    else if (await trigger('displayName')) setStep(step + 1);
+  }
+
+  return (
+    <Screen
+      width="form"
+      footer={
+        <Inline>
+          {step > 0 && (
+            <Button
+              grow
+              kind="secondary"
+              label="Back"
+              repeatable
+              onPress={() => setStep(step - 1)}
+            />
+          )}
+          <Button
+            grow
+            label={isLast ? 'Start training' : 'Continue'}
+            repeatable
+            onPress={advance}
+          />
+        </Inline>
+      }
+    >
+      <Column>
+        <Inline justify="space-between">
+          <Wordmark />
+          <Button compact kind="secondary" label="Sign out" onPress={signOut} />
+        </Inline>
+        <ProgressBar
+          label={`Step ${step + 1} of ${PAGES.length}`}
+          share={(step + 1) / PAGES.length}
+          height={3}
+        />
+      </Column>
+      <FadeIn key={step} style={{ gap: space.xl }}>
+        <Column gap="sm">
+          <Text role="heading" kind="display">
+            {title}
+          </Text>
+          <Text tone="soft">{reason}</Text>
+        </Column>
+        <Questions control={control} onSubmit={advance} />
+      </FadeIn>
+    </Screen>
+  );
+}

@@ -1,0 +1,26 @@
+import { Stack } from 'expo-router';
+import { View } from 'react-native';
+import { useReducedMotion } from '@/platform/reduced-motion';
+import { themedStyles, useFits } from '@/theme';
+import { SideRail } from './side-rail';
+import { StorageAlert } from './storage-alert';
+
+export function SignedInLayout() {
+  const styles = useStyles();
+  const hasRail = useFits('rail');
+  const animation = useReducedMotion() ? 'none' : 'default';
+  return (
+    <View style={styles.window}>
+      {hasRail && <SideRail />}
+      <View role="main" style={styles.main}>
+        <Stack screenOptions={{ headerShown: false, animation }} />
+        <StorageAlert />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  window: { flex: 1, flexDirection: 'row', backgroundColor: palette.page },
+  main: { flex: 1 },
+}));

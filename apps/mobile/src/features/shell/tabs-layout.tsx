@@ -1,0 +1,63 @@
+import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
+import { StyleSheet, View } from 'react-native';
+import { Icon, Text, Touchable } from '@/components';
+import { WhileFocused } from '@/platform/while-focused';
+import { themedStyles, useFits } from '@/theme';
+import { TABS } from './destinations';
+
+function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  const styles = useStyles();
+  if (useFits('rail')) return <View style={{ height: insets.bottom }} />;
+  return (
+    <View role="tablist" aria-label="Main" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      {TABS.map(({ href, label, icon, activeIcon }) => {
+        const name = href.slice(1) || 'index';
+        const route = state.routes.find((candidate) => candidate.name === name);
+        const active = route === state.routes[state.index];
+        const tone = active ? 'accent' : 'faint';
+        return (
+          <Touchable
+            key={href}
+            role="tab"
+            aria-selected={active}
+            repeatable
+            onPress={() => navigation.navigate(name, route?.params)}
+            style={styles.tab}
+          >
+            <Icon name={active ? activeIcon : icon} size={24} tone={tone} />
+            <Text kind="tiny" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.1}>
+              {label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+export function TabsLayout() {
+  return (
+    <Tabs
+      screenOptions={{ headerShown: false, freezeOnBlur: true }}
+      screenLayout={({ children }) => <WhileFocused>{children}</WhileFocused>}
+      tabBar={(props) => <TabBar {...props} />}
+    />
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  bar: {
+    flexDirection: 'row',
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderColor: palette.line,
+    backgroundColor: palette.page,
+  },
+  tab: {
+    flexGrow: 1,
+    minWidth: 56,
+    height: 58,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+  },
+}));

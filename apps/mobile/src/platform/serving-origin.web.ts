@@ -1,0 +1,1 @@
+export const servingOrigin: string | undefined = location.origin;

@@ -1,0 +1,17 @@
+import { localDay } from '@midfoot/shared';
+import { useSyncExternalStore } from 'react';
+import { onForeground } from './foreground';
+
+export const today = () => localDay(Date.now());
+
+function watchClock(listener: () => void) {
+  const timer = setInterval(listener, 60_000);
+  const stop = onForeground(listener);
+  return () => {
+    clearInterval(timer);
+    stop();
+  };
+}
+
+/** The lifter's calendar day, which moves on at midnight while the app is open. */
+export const useToday = () => useSyncExternalStore(watchClock, today);

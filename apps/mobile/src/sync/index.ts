@@ -1,0 +1,7 @@
+export * from './account-data';
+export * from './device-values';
+export * from './media';
+export * from './profile';
+export * from './records';
+export * from './scheduler';
+export type { Entry } from './replica';
