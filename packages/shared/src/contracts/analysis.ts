@@ -9,8 +9,11 @@ export type RiskLevel = (typeof RISK_LEVELS)[number];
 
 export const NO_LIFT_DETECTED = 'No lift detected';
 
+/** Names the one corrective or piece of gear in a section that has nothing to recommend. */
+export const NONE_NEEDED = 'None needed';
+
 export interface Corrective {
-  /** A catalogue exercise. */
+  /** A catalogue exercise, or `NONE_NEEDED` with no sets. */
   name: string;
   sets: number;
   reps: string;

@@ -1,0 +1,45 @@
+import { cmAbove, cmRightOf, elbowAngle, tiltOf, type Figure } from '../body/figures';
+import { jointOf } from '../body/pose';
+import { beyond, firstSeen, highest, typical, type Reader } from './reading';
+
+export const elbowAngleAtTop: Reader = ({ top }) => highest(top, elbowAngle);
+export const elbowAngleAtBottom: Reader = ({ bottom }) => highest(bottom, elbowAngle);
+export const elbowAngleInPull: Reader = ({ wayUp }) => typical(wayUp, elbowAngle);
+
+export const elbowHeightAtBottom: Reader = ({ bottom, top }) => {
+  // A lowered plate covers the shoulder, which is then placed by where it was at the top.
+  const shoulderOverHip = typical(top, (pose) => cmAbove(pose, 'shoulder', 'hip')).value;
+  return firstSeen(
+    typical(bottom, (pose) => cmAbove(pose, 'elbow', 'shoulder')),
+    typical(bottom, (pose) => cmAbove(pose, 'elbow', 'hip') - shoulderOverHip),
+  );
+};
+
+export const wristFromElbowAtBottom: Reader = ({ bottom }) =>
+  typical(bottom, (pose) => Math.abs(cmRightOf(pose, 'wrist', 'elbow')));
+
+/** Forward of upright. A straight arm points where its upper half does, so the wrist may be hidden. */
+export const armLeanAtTop: Reader = ({ top }, { forward }) =>
+  beyond(
+    firstSeen(
+      typical(top, (pose) => forward * tiltOf(pose, 'shoulder', 'wrist')),
+      typical(top, (pose) => forward * tiltOf(pose, 'shoulder', 'elbow')),
+    ),
+  );
+
+/** The angle left between the upper arm and the trunk. */
+export const elbowShortOfTrunk: Reader = ({ top }, { forward }) =>
+  beyond(
+    typical(
+      top,
+      (pose) => forward * (tiltOf(pose, 'hip', 'shoulder') - tiltOf(pose, 'elbow', 'shoulder')),
+    ),
+  );
+
+/** Against the start of the rep, which takes out a tilted phone. */
+export const handHeightGap: Reader = ({ bottom, wayUp }) => {
+  const gap: Figure = (pose) =>
+    (jointOf(pose, 'left', 'wrist').y - jointOf(pose, 'right', 'wrist').y) / pose.pxPerCm;
+  const atStart = typical(bottom, gap).value;
+  return highest(wayUp, (pose) => Math.abs(gap(pose) - atStart));
+};

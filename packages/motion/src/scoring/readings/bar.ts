@@ -1,0 +1,75 @@
+import { cmAbove, cmRightOf, placeOf, type Figure } from '../body/figures';
+import type { Part, Pose } from '../body/pose';
+import { secondsOf, timesOf, usual, type Rep } from '../reps/rep';
+import { travelOf } from '../reps/strokes';
+import type { SeenSet } from '../seen-set';
+import { median, most, orElse, quantile, STEPS_PER_SEC } from '../series';
+import { beyond, firstSeen, highest, typical, UNSEEN, type Reader } from './reading';
+
+/** How far the plate moves forward between two phases, less any drift of the camera. */
+function plateDrift(home: Pose[], away: Pose[], { forward, platePxPerCm }: SeenSet) {
+  const feet = (poses: Pose[]) => usual(poses, (pose) => placeOf(pose, 'ankle').x);
+  const panned = orElse(feet(away) - feet(home), 0);
+  const start = typical(home, ({ plate }) => plate.x).value + panned;
+  return beyond(highest(away, ({ plate }) => (forward * (plate.x - start)) / platePxPerCm));
+}
+
+function jointDrift(part: Part, home: Pose[], away: Pose[], { forward }: SeenSet) {
+  const ahead: Figure = (pose) => forward * cmRightOf(pose, part, 'ankle');
+  return beyond(highest(away, ahead), typical(home, ahead).value);
+}
+
+/** As the trunk tips, the shoulder joints swing this far ahead of a bar that stays put. */
+const SHOULDER_LEAD_CM = 12;
+
+export const squatBarDrift: Reader = ({ top, wayUpFrom }, set) =>
+  firstSeen(
+    plateDrift(top, wayUpFrom(0, 0.6), set),
+    beyond(jointDrift('shoulder', top, wayUpFrom(0, 0.6), set), SHOULDER_LEAD_CM),
+  );
+
+export const pressBarDrift: Reader = ({ bottom, wayUpFrom }, set) =>
+  firstSeen(
+    plateDrift(bottom, wayUpFrom(0.2, 0.8), set),
+    jointDrift('wrist', bottom, wayUpFrom(0.2, 0.8), set),
+  );
+
+/** At lockout the bar rests on the thighs, over mid-foot, so that is where it belongs. */
+export const pullBarDrift: Reader = ({ top, wayUpFrom }, set) =>
+  firstSeen(
+    plateDrift(top, wayUpFrom(0.1, 0.6), set),
+    jointDrift('wrist', top, wayUpFrom(0.1, 0.6), set),
+  );
+
+export const dipOnWayUp: Reader = ({ wayUp }, { platePxPerCm }) => {
+  const dipOf = (height: Figure) => {
+    const heights = wayUp.map(height);
+    return highest(wayUp, (pose) => most(heights.slice(0, wayUp.indexOf(pose) + 1)) - height(pose));
+  };
+  return firstSeen(
+    dipOf(({ plate }) => -plate.y / platePxPerCm),
+    dipOf((pose) => cmAbove(pose, 'shoulder', 'knee')),
+  );
+};
+
+export const loweringTime: Reader = ({ lowering, lifting }) =>
+  // A lowering that the clip cuts short would pass for a fast one.
+  lowering && travelOf(lowering) > 0.8 * travelOf(lifting)
+    ? { value: secondsOf(lowering), atSec: (lowering.start + lowering.end) / 2 / STEPS_PER_SEC }
+    : UNSEEN;
+
+/** How far short of the set's fuller reps this one turned round, as a share of their range. */
+export const rangeShortfall: Reader = (rep, { reps }) => {
+  if (reps.length < 2) return UNSEEN;
+  const reach = ({ startsAtTop, lifting }: Rep) => (startsAtTop ? -lifting.from : lifting.to);
+  const range = ({ lifting, lowering }: Rep) =>
+    Math.max(travelOf(lifting), lowering ? travelOf(lowering) : 0);
+  // A drifting camera moves the turning point, and a fidget changes the range. A short rep does both.
+  const shortfall = Math.min(
+    ...[reach, range].map((figure) => quantile(reps.map(figure), 0.75) - figure(rep)),
+  );
+  return beyond({
+    value: (100 * shortfall) / median(reps.map(range)),
+    atSec: timesOf(rep).turnSec,
+  });
+};

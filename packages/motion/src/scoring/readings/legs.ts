@@ -1,0 +1,70 @@
+import {
+  centreX,
+  cmAbove,
+  cmAcross,
+  eitherSide,
+  hipAngle,
+  kneeAngle,
+  tiltOf,
+  type Figure,
+} from '../body/figures';
+import { acosDegrees, angleAt } from '../body/geometry';
+import { beyond, firstSeen, highest, lowest, typical, type Reader } from './reading';
+
+/** From upright, so 90° is parallel. From an angle only the thigh's drop in height can be trusted. */
+export const thighAngleAtBottom: Reader = ({ bottom }, { view, boneCm }) =>
+  typical(bottom, (pose) =>
+    view === 'side'
+      ? Math.abs(tiltOf(pose, 'knee', 'hip'))
+      : acosDegrees(cmAbove(pose, 'hip', 'knee') / boneCm.thigh),
+  );
+
+/** How far the height of the hips wanders on a lifter who is standing still. */
+const HEIGHT_NOISE = 0.04;
+
+export const kneeAngleAtTop: Reader = ({ top }, { view, boneCm }) => {
+  if (view === 'side' || view === 'oblique') return highest(top, kneeAngle);
+  // Square on, a bent knee looks straight, but it leaves the hips low.
+  const leg = boneCm.thigh + boneCm.shank;
+  return highest(
+    top,
+    (pose) => 180 - 2 * acosDegrees(cmAbove(pose, 'hip', 'ankle') / leg + HEIGHT_NOISE),
+  );
+};
+
+/** The more bent of knee and hip. With the hip behind the plate, the line from ankle to shoulder. */
+export const bodyAngleAtTop: Reader = ({ top }, { forward }) => {
+  // Past upright is a lean-back, which has its own check.
+  const openHip: Figure = (pose) =>
+    forward * tiltOf(pose, 'hip', 'shoulder') < 0 ? 180 : hipAngle(pose);
+  const bodyLine: Figure = (pose) =>
+    Math.min(
+      eitherSide(pose, (joint) => angleAt(joint('ankle'), joint('knee'), joint('shoulder'))),
+      180 - 2 * forward * tiltOf(pose, 'knee', 'shoulder'),
+    );
+  return firstSeen(
+    highest(top, (pose) => Math.min(kneeAngle(pose), openHip(pose))),
+    highest(top, bodyLine),
+  );
+};
+
+/** In a stance wider than this, sound knees still sit inside the feet. */
+const WIDE_STANCE_CM = 55;
+
+export const kneeGapOnWayUp: Reader = (rep) =>
+  lowest(
+    rep.wayUpFrom(0, 0.5),
+    (pose) => (100 * cmAcross(pose, 'knee')) / Math.min(WIDE_STANCE_CM, cmAcross(pose, 'ankle')),
+  );
+
+/** The middle of the trunk stays over the feet, so a phone that is a little off centre adds nothing. */
+export const sidewaysShift: Reader = ({ top, wayUpFrom }) => {
+  const offCentre: Figure = (pose) =>
+    ((centreX(pose, 'hip') + centreX(pose, 'shoulder')) / 2 - centreX(pose, 'ankle')) /
+    pose.pxPerCm;
+  const standing = typical(top, offCentre).value;
+  return highest(wayUpFrom(0, 0.6), (pose) => Math.abs(offCentre(pose) - standing));
+};
+
+export const kneeExtensionInPull: Reader = ({ bottom, top }) =>
+  beyond(typical(top, kneeAngle), typical(bottom, kneeAngle).value);

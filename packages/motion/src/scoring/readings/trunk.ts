@@ -1,0 +1,65 @@
+import { cmAbove, placeOf, tiltOf, type Figure } from '../body/figures';
+import { acosDegrees } from '../body/geometry';
+import { BONES } from '../body/pose';
+import { usual } from '../reps/rep';
+import type { SeenSet } from '../seen-set';
+import { median } from '../series';
+import { beyond, firstSeen, highest, typical, UNSEEN, type Reader } from './reading';
+
+/** Degrees forward of upright. From an angle it is worked out from how low the shoulders are. */
+const trunkLean =
+  ({ view, forward, boneCm }: SeenSet): Figure =>
+  (pose) =>
+    view === 'side'
+      ? forward * tiltOf(pose, 'hip', 'shoulder')
+      : acosDegrees(cmAbove(pose, 'shoulder', 'hip') / Math.max(boneCm.trunk, BONES.trunk.cm));
+
+const leanBack =
+  (set: SeenSet): Figure =>
+  (pose) =>
+    -trunkLean(set)(pose);
+
+const hipsOverShoulders: Figure = (pose) => cmAbove(pose, 'hip', 'shoulder');
+
+const earlyGain =
+  (figure: Figure): Reader =>
+  ({ wayUpFrom }) =>
+    beyond(highest(wayUpFrom(0.1, 0.6), figure), typical(wayUpFrom(0, 0.1), figure).value);
+
+/** How much further the hips rise than the shoulders once the weight is moving. */
+export const hipsAheadOfShoulders = earlyGain(hipsOverShoulders);
+
+/** A squatter's shoulders are behind the plate, which rides on them. */
+export const hipsAheadOfBar: Reader = (rep, set) => {
+  const pxPerCm = usual(rep.wayUp, (pose) => pose.pxPerCm);
+  const hipsOverPlate: Figure = (pose) =>
+    pose.plate.y / set.platePxPerCm - placeOf(pose, 'hip').y / pxPerCm;
+  return firstSeen(earlyGain(hipsOverPlate)(rep, set), hipsAheadOfShoulders(rep, set));
+};
+
+export const leanBackInPress: Reader = ({ wayUp }, set) => beyond(highest(wayUp, leanBack(set)));
+
+/** With the hip behind the plate, it is taken to be over the knee. */
+export const leanBackAtTop: Reader = ({ top }, set) => {
+  const { trunk, thigh } = BONES;
+  const fromKnee: Figure = (pose) =>
+    (-set.forward * tiltOf(pose, 'knee', 'shoulder') * (trunk.cm + thigh.cm)) / trunk.cm;
+  return beyond(firstSeen(typical(top, leanBack(set)), typical(top, fromKnee)));
+};
+
+export const hipRiseOffBench: Reader = ({ top, wayUp }) => {
+  const hipHeight: Figure = (pose) => cmAbove(pose, 'hip', 'knee');
+  return beyond(highest(wayUp, hipHeight), typical(top, hipHeight).value);
+};
+
+export const trunkRiseInPull: Reader = ({ bottom, top }, set) =>
+  beyond(typical(top, leanBack(set)), typical(bottom, leanBack(set)).value);
+
+export const trunkRiseSinceFirstRep: Reader = (rep, set) => {
+  const [first] = set.reps;
+  if (!first || rep === first) return UNSEEN;
+  return beyond(typical(rep.bottom, leanBack(set)), typical(first.bottom, leanBack(set)).value);
+};
+
+export const usualHinge = (set: SeenSet) =>
+  median(set.reps.map(({ bottom }) => usual(bottom, trunkLean(set))));

@@ -1,0 +1,148 @@
+// What a rep of each lift looks like. Lengths are centimetres on an average-sized lifter.
+// `!(a > b)` lets an unseen figure pass where `a <= b` would fail it.
+import type { LiftType } from '@midfoot/shared';
+import { cmAbove, cmAboveOn, cmAcross, placeOf, type Figure } from '../body/figures';
+import { SIDES, type Part, type Pose } from '../body/pose';
+import { least, most } from '../series';
+import { usual, type Phases } from './rep';
+
+export type NamedLift = Exclude<LiftType, 'other'>;
+
+export interface Pattern {
+  /** Figures that rise and fall with the weight. Their mean is taken as its height. */
+  heights: Figure[];
+  /** A joint whose height in the picture joins that mean: steadier, but moved by the camera too. */
+  carrier?: Part;
+  leastTravel: number;
+  /** Whether a rise could be this lift, however badly done. */
+  couldBe: (rep: Phases) => boolean;
+}
+
+interface LiftPattern extends Pattern {
+  startsAtTop: boolean;
+  /** Whether it could be nothing else. */
+  isPlainly: (rep: Phases) => boolean;
+}
+
+export const above =
+  (upper: Part, lower: Part): Figure =>
+  (pose) =>
+    cmAbove(pose, upper, lower);
+
+export const thighRise = above('hip', 'knee');
+export const trunkRise = above('shoulder', 'hip');
+export const handRise = above('wrist', 'shoulder');
+export const elbowRise = above('elbow', 'shoulder');
+const forearmRise = above('wrist', 'elbow');
+
+export const gain = ({ top, bottom }: Phases, figure: Figure) =>
+  usual(top, figure) - usual(bottom, figure);
+
+export const riseInPicture = (rep: Phases, part: Part) =>
+  gain(rep, (pose) => -placeOf(pose, part).y) / usual(rep.top, (pose) => pose.pxPerCm);
+
+export const perSide = (poses: Pose[], upper: Part, lower: Part) =>
+  SIDES.map((side) => usual(poses, (pose) => cmAboveOn(side, pose, upper, lower)));
+
+export const handsHang = (poses: Pose[]) => usual(poses, handRise) < -38;
+
+const stands = (poses: Pose[]) => usual(poses, thighRise) > 22 && !(usual(poses, trunkRise) < 22);
+
+/** One knee far below the other is a lunge. */
+const isSplit = ({ bottom }: Phases) => {
+  const thighs = perSide(bottom, 'hip', 'knee');
+  return most(thighs) - least(thighs) > 20 && usual(bottom, (pose) => cmAcross(pose, 'ankle')) > 45;
+};
+
+const squat: LiftPattern = {
+  heights: [thighRise, above('hip', 'ankle')],
+  carrier: 'hip',
+  leastTravel: 9,
+  startsAtTop: true,
+  // Lifting a knee closes the thigh without lowering the hips; a camera does the reverse.
+  couldBe: (rep) =>
+    stands(rep.top) && gain(rep, thighRise) > 5 && riseInPicture(rep, 'hip') > 6 && !isSplit(rep),
+  isPlainly: (rep) => gain(rep, thighRise) > 14 && !handsHang(rep.bottom),
+};
+
+const deadlift: LiftPattern = {
+  heights: [above('shoulder', 'knee'), above('wrist', 'knee')],
+  carrier: 'shoulder',
+  leastTravel: 16,
+  startsAtTop: false,
+  couldBe: (rep) =>
+    stands(rep.top) &&
+    gain(rep, above('shoulder', 'knee')) > 10 &&
+    !(usual(rep.wayUpFrom(0, 0.7), handRise) > -28) &&
+    !(usual(rep.bottom, above('wrist', 'knee')) > 22),
+  isPlainly: (rep) =>
+    handsHang(rep.wayUp) &&
+    usual(rep.bottom, above('wrist', 'knee')) < 0 &&
+    usual(rep.bottom, trunkRise) < 36 &&
+    usual(rep.bottom, thighRise) > 5,
+};
+
+const bench: LiftPattern = {
+  heights: [handRise, elbowRise],
+  leastTravel: 10,
+  startsAtTop: true,
+  couldBe: ({ top }) =>
+    !(usual(top, handRise) < 15) &&
+    usual(top, elbowRise) > -5 &&
+    !(usual(top, trunkRise) > 44) &&
+    !(usual(top, trunkRise) > 34 && usual(top, thighRise) > 32),
+  isPlainly: ({ top }) => usual(top, trunkRise) < 30 && usual(top, handRise) > 30,
+};
+
+const ohp: LiftPattern = {
+  // Below the shoulders the hands are fetching the weight or putting it down.
+  heights: [(pose) => Math.max(-10, handRise(pose)), elbowRise],
+  leastTravel: 14,
+  startsAtTop: false,
+  couldBe: (rep) =>
+    !(usual(rep.top, trunkRise) < 25) &&
+    most(perSide(rep.top, 'elbow', 'shoulder')) > 5 &&
+    gain(rep, elbowRise) > 10 &&
+    // An arm that is merely raised swings out level. Under a weight the forearm stays upright.
+    !(most(perSide(rep.wayUpFrom(0.1, 0.4), 'wrist', 'elbow')) < 12),
+  isPlainly: (rep) =>
+    usual(rep.top, trunkRise) > 42 &&
+    least(perSide(rep.top, 'elbow', 'shoulder')) > 12 &&
+    gain(rep, elbowRise) > 22,
+};
+
+const row: LiftPattern = {
+  heights: [handRise, elbowRise],
+  leastTravel: 8,
+  startsAtTop: false,
+  couldBe: (rep) =>
+    !(usual(rep.bottom, trunkRise) > 47) &&
+    usual(rep.bottom, elbowRise) < -14 &&
+    !(usual(rep.top, handRise) > -5) &&
+    gain(rep, elbowRise) > 6 &&
+    // Standing up from the hinge.
+    !(gain(rep, trunkRise) > 15 && gain(rep, elbowRise) < 12),
+  isPlainly: (rep) =>
+    usual(rep.top, trunkRise) < 42 &&
+    usual(rep.top, thighRise) > 22 &&
+    usual(rep.top, forearmRise) < -12 &&
+    gain(rep, elbowRise) > 13 &&
+    riseInPicture(rep, 'elbow') > 10,
+};
+
+export const PATTERNS: Record<NamedLift, LiftPattern> = { squat, bench, deadlift, ohp, row };
+
+/** For an unlisted lift: it is driven by the legs, the hips or the arms. */
+export const OTHER_PATTERNS: Pattern[] = [
+  {
+    ...squat,
+    leastTravel: 16,
+    couldBe: (rep) => gain(rep, above('hip', 'ankle')) > 12 && riseInPicture(rep, 'hip') > 14,
+  },
+  {
+    heights: [trunkRise],
+    leastTravel: 20,
+    couldBe: (rep) => riseInPicture(rep, 'shoulder') > 14,
+  },
+  { heights: [handRise], leastTravel: 20, couldBe: () => true },
+];
