@@ -1,4 +1,5 @@
 export * from './account-data';
+export * from './derived-value';
 export * from './device-values';
 export * from './media';
 export * from './profile';
