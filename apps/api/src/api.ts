@@ -17,6 +17,7 @@ import { serveWebApp } from './http/web-app';
 import { LOG, type Log } from './log';
 import { MediaModule } from './media/media.module';
 import { RecordsModule } from './records/records.module';
+import { RewardsModule } from './rewards/rewards.module';
 
 @Module({
   imports: [
@@ -26,6 +27,7 @@ import { RecordsModule } from './records/records.module';
     HealthModule,
     MediaModule,
     RecordsModule,
+    RewardsModule,
   ],
 })
 class ApiModule {}

@@ -4,9 +4,10 @@ import { NestFactory } from '@nestjs/core';
 import { CoreModule, type ServerParts } from './core.module';
 import { HousekeepingModule } from './housekeeping/housekeeping.module';
 import { LOG, type Log } from './log';
+import { RewardsModule } from './rewards/rewards.module';
 
-/** These modules call `JobQueue.work` in `onApplicationBootstrap`. The API imports none of them. */
-@Module({ imports: [HousekeepingModule] })
+/** The modules that take jobs, and those that follow the records which the jobs write. */
+@Module({ imports: [HousekeepingModule, RewardsModule] })
 class WorkerModule {}
 
 /** Migrates the database, then takes jobs. */

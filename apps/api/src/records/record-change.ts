@@ -17,6 +17,16 @@ export const keyOf = ({ type, id }: RecordKey) => `${type} ${id}`;
 export const changesOf = <Type extends RecordType>(changes: readonly RecordChange[], type: Type) =>
   changes.filter((change): change is RecordChange<Type> => change.type === type);
 
+/** The changed records of one type, as they were or as they now are. */
+export const recordsOn = <Type extends RecordType>(
+  side: 'before' | 'after',
+  changes: readonly RecordChange[],
+  type: Type,
+) =>
+  changesOf(changes, type).flatMap(({ [side]: record }): RecordOf[Type][] =>
+    record ? [record] : [],
+  );
+
 export const deletionOf = <Type extends RecordType>(
   type: Type,
   before: RecordOf[Type],

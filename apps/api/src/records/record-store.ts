@@ -1,4 +1,10 @@
-import { stampAfter, type Profile, type RecordOf, type RecordType } from '@midfoot/shared';
+import {
+  chronologically,
+  stampAfter,
+  type Profile,
+  type RecordOf,
+  type RecordType,
+} from '@midfoot/shared';
 import { Injectable } from '@nestjs/common';
 import { and, eq, gte, isNotNull, lte, sql } from 'drizzle-orm';
 import type { ReadScope, WriteScope } from '../database/user-database';
@@ -21,7 +27,10 @@ export interface RecordFilter<Type extends RecordType> {
 export class RecordStore {
   private readonly listeners: ChangeListener[] = [];
 
-  /** Call it in `onModuleInit`. The listener runs after each write, in the same transaction. */
+  /**
+   * The listener runs after each write, in the same transaction. Register it in `onModuleInit`,
+   * from a module that both the API and the worker import.
+   */
   onChange(listener: ChangeListener): void {
     this.listeners.push(listener);
   }
@@ -71,7 +80,8 @@ export class RecordStore {
 
   /** Missing until the lifter has been through onboarding. */
   async profile(scope: ReadScope): Promise<Profile | undefined> {
-    return (await this.list(scope, 'profile')).at(-1);
+    const profiles = await this.list(scope, 'profile');
+    return profiles.sort((a, b) => chronologically(a.updatedAt, b.updatedAt)).at(-1);
   }
 
   /** Creates or replaces a record, stamped later than the version that it replaces. */

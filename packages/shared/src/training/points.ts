@@ -64,6 +64,9 @@ function pointEvent(
 export const goalDoneOn = (goal: Goal) =>
   goal.doneOn ?? (goal.doneAt ?? goal.updatedAt).slice(0, 10);
 
+export const inEarningOrder = (a: PointEvent, b: PointEvent) =>
+  chronologically(a.date, b.date) || chronologically(a.at, b.at) || chronologically(a.id, b.id);
+
 /** One event for each record that earns points, from the earliest. */
 export function derivePointEvents(
   sources: RewardSources,
@@ -103,10 +106,7 @@ export function derivePointEvents(
       .map(({ id, date, createdAt: at, liftType }) =>
         pointEvent('formCheck', id, { date, at }, LIFT_LABELS[liftType]),
       ),
-  ].sort(
-    (a, b) =>
-      chronologically(a.date, b.date) || chronologically(a.at, b.at) || chronologically(a.id, b.id),
-  );
+  ].sort(inEarningOrder);
 }
 
 export const totalPoints = (events: readonly PointEvent[]) =>
