@@ -1,9 +1,8 @@
 // Tries the AI_* and SPEECH_* settings on all six methods, with a made-up lifter.
 import { AiError, checkedPlan, type AiClient } from '@midfoot/api/ai';
 import { createProviderAi, readAiSettings } from '@midfoot/api/ai-provider';
+import { COACH_LIMIT_MS } from '@midfoot/shared';
 import { SAMPLE_BRIEFS as samples } from '../dev/sample-briefs';
-
-const TIME_LIMIT_MS = 90_000;
 
 const trials = (
   ai: AiClient,
@@ -32,7 +31,7 @@ async function checkAll() {
   for (const [method, trial] of Object.entries(trials(ai))) {
     const startedAt = performance.now();
     const took = () => `${((performance.now() - startedAt) / 1000).toFixed(1)} s`;
-    await trial(AbortSignal.timeout(TIME_LIMIT_MS)).then(
+    await trial(AbortSignal.timeout(COACH_LIMIT_MS)).then(
       (answer) => console.log(`ok ${method}, ${took()}\n${answer}\n`),
       (error: unknown) => report(error, `FAILED ${method}, ${took()}\n`),
     );

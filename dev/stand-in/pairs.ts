@@ -7,7 +7,9 @@ const later = (days: number) => (days ? `${countOf(days, 'day')} later` : 'on th
 export const describeVideos = ({ before, after, daysApart, change }: VideoPair) =>
   signed(
     `The first set scored ${before.score}, and the second, ${later(daysApart)}, scored ${after.score}.`,
-    change ? describeChange(change) : 'They are different lifts, so their checks do not compare.',
+    change
+      ? describeChange(change)
+      : 'Checks are compared only between two clips of one named lift.',
   );
 
 export function describePhotos({ lifter, before, after, daysApart }: PhotoPair): string {

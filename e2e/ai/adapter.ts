@@ -22,3 +22,14 @@ export async function call(
   const requests = provider.requests.map((sent) => ({ ...sent, body: JSON.parse(sent.raw) }));
   return { ...outcome, requests, request: requests[0] };
 }
+
+export function promptOf({ raw }) {
+  const [system, user] = JSON.parse(raw).messages;
+  const [facts, ...pictures] =
+    typeof user.content === 'string' ? [{ text: user.content }] : user.content;
+  return {
+    instructions: system.content,
+    facts: JSON.parse(facts.text),
+    pictures: pictures.map((picture) => picture.image_url.url),
+  };
+}

@@ -13,21 +13,10 @@ import {
   REVIEW,
   startProvider,
 } from '../support/loopback-provider';
-import { call } from './adapter';
+import { call, promptOf } from './adapter';
 
 const OBJECT_METHODS = ['analyzeLift', 'generatePlan'];
 const WRITING_METHODS = [...OBJECT_METHODS, 'chat', 'comparePair', 'photoFeedback'];
-
-function promptOf({ body }) {
-  const [system, user] = body.messages;
-  const [facts, ...pictures] =
-    typeof user.content === 'string' ? [{ text: user.content }] : user.content;
-  return {
-    instructions: system.content,
-    facts: JSON.parse(facts.text),
-    pictures: pictures.map((picture) => picture.image_url.url),
-  };
-}
 
 const inline = (picture) => `data:image/jpeg;base64,${picture.toString('base64')}`;
 

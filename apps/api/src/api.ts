@@ -5,6 +5,8 @@ import { DiscoveryModule, NestFactory } from '@nestjs/core';
 import { ExpressAdapter, type NestExpressApplication } from '@nestjs/platform-express';
 import compression from 'compression';
 import { AccountsModule } from './accounts/accounts.module';
+import { AnalysesModule } from './analyses/analyses.module';
+import { CoachModule } from './coach/coach.module';
 import { CoreModule, type ServerParts } from './core.module';
 import { DeletionModule } from './deletion/deletion.module';
 import { HealthModule } from './health/health.module';
@@ -23,6 +25,8 @@ import { RewardsModule } from './rewards/rewards.module';
   imports: [
     DiscoveryModule,
     AccountsModule,
+    AnalysesModule,
+    CoachModule,
     DeletionModule,
     HealthModule,
     MediaModule,

@@ -23,4 +23,9 @@ export class AiError extends Error {
   ) {
     super(MESSAGES[failure]);
   }
+
+  /** The log keeps an error's code. */
+  get code(): string {
+    return this.detail ? `${this.failure}: ${this.detail}` : this.failure;
+  }
 }

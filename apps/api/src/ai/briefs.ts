@@ -25,6 +25,12 @@ export interface Lifter {
   goals: string[];
 }
 
+/** An account has no profile until its onboarding. */
+export function lifterOf(profile: Partial<Lifter> = {}): Lifter {
+  const { level = 'beginner', units = 'kg', disciplines = [], goals = [] } = profile;
+  return { level, units, disciplines, goals };
+}
+
 export interface MeasuredLift extends Advice {
   liftType: LiftType;
   loadKg?: number;

@@ -49,6 +49,8 @@ export interface FormAnalysis extends Advice {
   loadKg?: number;
   reps?: number;
   status: AnalysisStatus;
+  /** How many times it has been queued again. Work begun for an earlier count is thrown away. */
+  retries?: number;
   error?: string;
   /** The clip as uploaded. */
   videoPath: string;

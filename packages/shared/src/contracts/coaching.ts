@@ -5,6 +5,9 @@ import { EQUIPMENT } from './training-log';
 
 export const CHAT_MAX_LENGTH = 1000;
 
+/** How long the server waits for a reply, a comparison, photo feedback or a plan. */
+export const COACH_LIMIT_MS = 90_000;
+
 export interface ChatMessage {
   id: string;
   updatedAt: string;

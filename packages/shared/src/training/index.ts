@@ -12,4 +12,5 @@ export * from './series';
 export * from './sets';
 export * from './streaks';
 export * from './suggestions';
+export * from './weight-near';
 export * from './workouts';

@@ -4,7 +4,7 @@ import { changeFacts, lifterFacts, scoredLiftFacts, weightFact } from './facts';
 import { instruct, type Prompt } from './prompt';
 
 const videoInstructions = instruct(
-  `Compare two filmed sets, in under 150 words: what improved, what slipped, and the one thing to work on next. Take every change from "change", which covers only what both clips showed. Allow for a difference in load. If "change" is null these are different lifts: describe each, and claim no progress between them.`,
+  `Compare two filmed sets, in under 150 words: what improved, what slipped, and the one thing to work on next. Take every change from "change", which covers only what both clips showed. Allow for a difference in load. If "change" is null these may be different lifts: describe each, and claim no progress between them.`,
 );
 
 export const videoComparisonPrompt = (pair: VideoPair): Prompt => ({
