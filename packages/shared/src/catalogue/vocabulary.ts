@@ -6,6 +6,7 @@ const SPELLINGS: Record<string, string[]> = {
   bodyweight: ['bw', 'body weight'],
   band: ['banded', 'resistance band'],
   ez: ['ez bar', 'ezbar', 'ez curl bar'],
+  'stability ball': ['swiss ball', 'exercise ball', 'fitball', 'physioball'],
   deadlift: ['dl', 'dead lift'],
   'romanian deadlift': ['rdl'],
   'overhead press': ['ohp'],

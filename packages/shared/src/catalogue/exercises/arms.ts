@@ -16,16 +16,18 @@ export const ARMS = [
       'Dumbbell Preacher Curl': [],
       'Concentration Curl': [],
       'Spider Curl': [],
+      'Dumbbell Reverse Curl': [],
       'Zottman Curl': [],
     },
     cable: {
       'Cable Curl': [],
       'Cable Hammer Curl': ['Rope Curl', 'Rope Hammer Curl'],
+      'Single-Arm Cable Curl': [],
       'Incline Cable Curl': [],
       'Bayesian Curl': ['Behind-the-Back Cable Curl'],
       'Cable Reverse Curl': [],
     },
-    machine: { 'Machine Curl': [], 'Machine Preacher Curl': [] },
+    machine: { 'Machine Curl': ['Seated Machine Curl'], 'Machine Preacher Curl': [] },
     band: { 'Band Curl': [] },
   }),
   ...family(['triceps'], {
@@ -68,4 +70,9 @@ export const ARMS = [
     { machine: { 'Assisted Dip': ['Assisted Triceps Dip'] } },
     { loadKind: 'assisted' },
   ),
+  // Forearms are not among the muscle groups.
+  ...family([], {
+    barbell: { 'Barbell Wrist Curl': [] },
+    dumbbell: { 'Dumbbell Wrist Curl': ['Seated Palms-Up Wrist Curl'] },
+  }),
 ];

@@ -33,7 +33,7 @@ export const BACK = [
     { liftType: 'row' },
   ),
   ...family(['back'], {
-    barbell: { 'T-Bar Row': [], 'Seal Row': [], 'Barbell Shrug': [] },
+    barbell: { 'T-Bar Row': [], 'Landmine Row': [], 'Seal Row': [], 'Barbell Shrug': [] },
     dumbbell: {
       'Dumbbell Row': ['Single-Arm Dumbbell Row', 'Bent-Over Single-Arm Row'],
       'Bent-Over Dumbbell Row': [],
@@ -41,7 +41,7 @@ export const BACK = [
       'Dumbbell Shrug': [],
     },
     cable: {
-      'Lat Pulldown': ['Pulldown', 'Front Pulldown'],
+      'Lat Pulldown': ['Pulldown'],
       'Wide-Grip Lat Pulldown': ['Wide-Grip Pulldown'],
       'Close-Grip Lat Pulldown': ['Close-Grip Pulldown', 'V-Bar Pulldown', 'V-Bar Lat Pulldown'],
       'Underhand Lat Pulldown': ['Reverse-Grip Lat Pulldown', 'Underhand Pulldown'],
@@ -72,9 +72,14 @@ export const BACK = [
       'Smith Machine Shrug': [],
       'Machine Back Extension': [],
     },
-    'pull-up bar': { 'Pull-Up': [], 'Wide-Grip Pull-Up': [], 'Neutral-Grip Pull-Up': [] },
+    'pull-up bar': {
+      'Pull-Up': [],
+      'Wide-Grip Pull-Up': [],
+      'Neutral-Grip Pull-Up': ['Neutral-Grip Chin-Up'],
+      'Kipping Pull-Up': [],
+    },
     bodyweight: { 'Inverted Row': ['Australian Pull-Up'], Superman: [] },
-    band: { 'Band Row': [] },
+    band: { 'Band Row': ['Bent-Over Band Row'] },
     other: {
       'Weighted Back Extension': [
         'Weighted Hyperextension',

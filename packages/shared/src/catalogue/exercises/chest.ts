@@ -49,7 +49,7 @@ export const CHEST = [
     machine: {
       'Machine Chest Press': ['Chest Press', 'Seated Chest Press'],
       'Incline Chest Press': ['Incline Machine Press', 'Incline Hammer Strength Chest Press'],
-      'Decline Chest Press': ['Decline Hammer Strength Chest Press'],
+      'Decline Chest Press': ['Decline Hammer Strength Chest Press', 'Machine Decline Bench Press'],
       'Iso-Lateral Chest Press': ['Hammer Strength Chest Press'],
       'Smith Machine Bench Press': ['Flat Smith Machine Bench Press'],
       'Smith Machine Incline Bench Press': ['Smith Machine Incline Press'],

@@ -5,11 +5,13 @@ export const CORE = [
     bodyweight: {
       Crunch: ['Ab Crunch'],
       'Bicycle Crunch': [],
+      'Oblique Crunch': [],
       'Reverse Crunch': [],
       'Decline Crunch': [],
       'Sit-Up': [],
       'V-Up': [],
       'Lying Leg Raise': ['Flat Leg Raise'],
+      'Lying Knee Raise': ['Flat Knee Raise'],
       'Russian Twist': [],
       'Mountain Climber': [],
       'Flutter Kick': [],
@@ -25,7 +27,7 @@ export const CORE = [
       'Cable Crunch': ['Kneeling Cable Crunch', 'Rope Crunch'],
       'Cable Twist': ['Cable Torso Rotation'],
       'Cable Woodchop': ['Woodchop', 'Woodchopper'],
-      'Pallof Press': [],
+      'Pallof Press': ['Palloff Press', 'Core Palloff Press'],
     },
     machine: { 'Machine Crunch': ['Machine Ab Crunch'], 'Torso Rotation': ['Rotary Torso'] },
     dumbbell: { 'Side Bend': [] },
@@ -47,6 +49,7 @@ export const CORE = [
     {
       bodyweight: {
         Plank: ['Front Plank'],
+        'Stability Ball Plank': [],
         'Side Plank': [],
         'Hollow Hold': ['Hollow Body Hold'],
         'L-Sit': ['L-Sit Hold'],

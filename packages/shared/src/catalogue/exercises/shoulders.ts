@@ -47,7 +47,10 @@ export const SHOULDERS = [
     kettlebell: { 'Kettlebell Press': ['Kettlebell Shoulder Press', 'Kettlebell Overhead Press'] },
     machine: {
       'Machine Shoulder Press': ['Seated Machine Shoulder Press', 'Machine Overhead Press'],
-      'Plate-Loaded Shoulder Press': ['Plate Machine Shoulder Press'],
+      'Plate-Loaded Shoulder Press': [
+        'Plate Machine Shoulder Press',
+        'Hammer Strength Shoulder Press',
+      ],
       'Smith Machine Overhead Press': ['Smith Machine Shoulder Press'],
       'Machine Lateral Raise': [],
       'Machine Reverse Fly': [

@@ -5,13 +5,17 @@ export const WHOLE_BODY = [
     barbell: {
       Clean: ['Squat Clean'],
       'Power Clean': [],
-      'Hang Clean': [],
+      'Hang Clean': ['Hang Squat Clean'],
       'Hang Power Clean': [],
       'Clean Pull': [],
       'Snatch Pull': [],
       'Sumo Deadlift High Pull': ['SDHP'],
     },
-    kettlebell: { 'Kettlebell Swing': ['Russian Kettlebell Swing'], 'Kettlebell Clean': [] },
+    kettlebell: {
+      'Kettlebell Swing': ['Russian Kettlebell Swing'],
+      'Single-Arm Kettlebell Swing': [],
+      'Kettlebell Clean': [],
+    },
   }),
   ...family(['legs', 'back', 'shoulders'], {
     barbell: {

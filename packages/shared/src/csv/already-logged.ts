@@ -1,0 +1,67 @@
+import { liftKey } from '../catalogue';
+import type { BodyEntry, CardioEntry, Workout } from '../contracts';
+import { shiftDay } from '../dates';
+import { BODY_METRICS, bodyValue } from '../training';
+import type { Logs } from './reading';
+
+/** Strong and Hevy write times in the zone that the phone is in on the day of the export. */
+const WIDEST_ZONE_SHIFT_MS = 14 * 3_600_000;
+
+const near = (a = 0, b = 0) => Math.abs(a - b) < 0.05;
+
+const pairwise = <Item>(a: Item[], b: Item[], same: (a: Item, b: Item) => boolean) =>
+  a.length === b.length && a.every((item, at) => b[at] && same(item, b[at]));
+
+const sameWorkout = (a: Workout, b: Workout) =>
+  (a.date === b.date ||
+    Math.abs(Date.parse(a.startedAt) - Date.parse(b.startedAt)) <= WIDEST_ZONE_SHIFT_MS) &&
+  pairwise(
+    a.exercises,
+    b.exercises,
+    (one, other) =>
+      liftKey(one.name) === liftKey(other.name) &&
+      pairwise(one.sets, other.sets, (x, y) => x.reps === y.reps && near(x.weightKg, y.weightKg)),
+  );
+
+const sameCardio = (a: CardioEntry, b: CardioEntry) =>
+  a.date === b.date &&
+  a.type === b.type &&
+  near(a.durationMin, b.durationMin) &&
+  near(a.distanceKm, b.distanceKm);
+
+const sameBody = (a: BodyEntry, b: BodyEntry) =>
+  a.date === b.date &&
+  BODY_METRICS.every((metric) => near(bodyValue(a, metric), bodyValue(b, metric)));
+
+/** Each logged entry stands for at most one of the file's, so two equal intervals stay two. */
+function notLogged<Entry extends { id: string; date: string }>(
+  inFile: readonly Entry[],
+  logged: readonly Entry[],
+  isSame: (a: Entry, b: Entry) => boolean,
+): Entry[] {
+  const idsOf = (entries: readonly Entry[]) => new Set(entries.map(({ id }) => id));
+  const [fileIds, loggedIds] = [idsOf(inFile), idsOf(logged)];
+  const unclaimed = new Map<string, Set<Entry>>();
+  for (const entry of logged.filter(({ id }) => !fileIds.has(id))) {
+    unclaimed.set(entry.date, (unclaimed.get(entry.date) ?? new Set<Entry>()).add(entry));
+  }
+  const claimsTwin = (entry: Entry) =>
+    [0, -1, 1].some((days) => {
+      const candidates = unclaimed.get(shiftDay(entry.date, days));
+      const twin = [...(candidates ?? [])].find((candidate) => isSame(entry, candidate));
+      return twin && candidates?.delete(twin);
+    });
+  return inFile.filter(
+    (entry) => !loggedIds.has(entry.id) && !(unclaimed.size && claimsTwin(entry)),
+  );
+}
+
+/** Leaves out what the log has: under the same id, or with the same figures at the same time. */
+export const withoutAlreadyLogged = (
+  file: Logs,
+  logged: { [Kind in keyof Logs]: Readonly<Logs[Kind]> },
+): Logs => ({
+  workouts: notLogged(file.workouts, logged.workouts, sameWorkout),
+  cardio: notLogged(file.cardio, logged.cardio, sameCardio),
+  body: notLogged(file.body, logged.body, sameBody),
+});
