@@ -12,7 +12,6 @@ import { lifterOf, type BodyPhoto, type PhotoPair, type VideoPair } from '../ai'
 import { UserDatabase, type ReadScope } from '../database/user-database';
 import { ApiError, notFound } from '../http/api-error';
 import { MediaLibrary } from '../media/media-library';
-import { jpegWithin } from '../media/prepare-photo';
 import { RecordStore } from '../records/record-store';
 import { earliestFirst, isSameLift, requireDone } from './done-analyses';
 
@@ -77,7 +76,10 @@ export class PairBriefs {
     { path, pose, takenAt }: ProgressPhoto,
   ): Promise<BodyPhoto> {
     if (!path.endsWith('.jpg')) throw new ApiError(422, 'not-a-photo', 'That file is not a photo.');
-    const picture = await jpegWithin(PICTURE_SIDE, sharp(await this.media.readBytes(userId, path)));
+    const picture = await sharp(await this.media.readBytes(userId, path))
+      .resize(PICTURE_SIDE, PICTURE_SIDE, { fit: 'inside', withoutEnlargement: true })
+      .jpeg()
+      .toBuffer();
     const entries = await this.database.read(userId, (scope) =>
       this.records.list(scope, 'bodyEntry', daysNear(takenAt)),
     );
