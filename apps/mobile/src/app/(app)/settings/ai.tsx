@@ -1,0 +1,1 @@
+export { AiPrivacyScreen as default } from '@/features/coach/ai-privacy-screen';

@@ -1,0 +1,3 @@
+export { askCoach } from './ask-coach';
+export { confirmAiUse } from './confirm-ai-use';
+export { TypingIndicator } from './typing-indicator';
