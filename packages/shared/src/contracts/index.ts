@@ -2,6 +2,7 @@ export * from './account';
 export * from './analysis';
 export * from './coaching';
 export * from './fields';
+export * from './fixed-records';
 export * from './measurement';
 export * from './planning';
 export * from './profile';

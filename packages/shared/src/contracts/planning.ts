@@ -2,26 +2,30 @@ import { z } from 'zod';
 import { idSchema, instantSchema, optional, recordSchema, requiredTextSchema } from './fields';
 import { exerciseNameSchema } from './training-log';
 
-const planExerciseSchema = z.strictObject({
+export const PLAN_LIMITS = { days: 7, exercisesPerDay: 40, sets: 50 } as const;
+
+const SETS_RANGE = `Use 1 to ${PLAN_LIMITS.sets} sets.`;
+
+export const planExerciseSchema = z.strictObject({
   name: exerciseNameSchema,
-  sets: z.int().min(1).max(50),
+  sets: z.int(SETS_RANGE).min(1, SETS_RANGE).max(PLAN_LIMITS.sets, SETS_RANGE),
   /** As a coach would write it: "5", "8-12", "30 s". */
   reps: requiredTextSchema(40, 'Say how many reps.'),
 });
 export type PlanExercise = z.infer<typeof planExerciseSchema>;
 
-const planDayLabelSchema = requiredTextSchema(60, 'Name the day.');
+export const planDayLabelSchema = requiredTextSchema(60, 'Name the day.');
 
 const planDaySchema = z.strictObject({
   label: planDayLabelSchema,
-  exercises: z.array(planExerciseSchema).max(40),
+  exercises: z.array(planExerciseSchema).max(PLAN_LIMITS.exercisesPerDay),
 });
 export type PlanDay = z.infer<typeof planDaySchema>;
 
 export const planSchema = recordSchema({
   goal: requiredTextSchema(200, 'Say what the plan is for.'),
   daysPerWeek: z.int().min(1).max(7),
-  days: z.array(planDaySchema).max(7),
+  days: z.array(planDaySchema).max(PLAN_LIMITS.days),
   createdAt: instantSchema,
 });
 export type Plan = z.infer<typeof planSchema>;
@@ -36,8 +40,9 @@ export const scheduleDaySchema = recordSchema({
 export type ScheduleDay = z.infer<typeof scheduleDaySchema>;
 
 export const WARMUP_SECONDS = 300;
+export const MOST_WARMUP_STEPS = 30;
 
-const warmupStepSchema = z.strictObject({
+export const warmupStepSchema = z.strictObject({
   name: requiredTextSchema(120, 'Name the step.'),
   seconds: z.int().min(1).max(WARMUP_SECONDS),
 });
@@ -47,7 +52,7 @@ export const warmupRoutineSchema = recordSchema({
   lift: requiredTextSchema(120),
   steps: z
     .array(warmupStepSchema)
-    .max(30)
+    .max(MOST_WARMUP_STEPS)
     .refine(
       (steps) => steps.reduce((total, step) => total + step.seconds, 0) === WARMUP_SECONDS,
       `The steps must total exactly ${WARMUP_SECONDS} seconds.`,

@@ -39,6 +39,8 @@ export type LoadKind = (typeof LOAD_KINDS)[number];
 
 export const exerciseNameSchema = requiredTextSchema(120, 'Name the exercise.');
 
+export const WORKOUT_LIMITS = { exercises: 100, setsPerExercise: 200, noteLength: 4000 } as const;
+
 // The bounds only keep out nonsense: the screens query an unlikely value and then accept it.
 const workoutSetSchema = z.strictObject({
   weightKg: z.number().nonnegative().max(1_000_000),
@@ -55,8 +57,8 @@ export type WorkoutSet = z.infer<typeof workoutSetSchema>;
 const workoutExerciseSchema = z.strictObject({
   name: exerciseNameSchema,
   muscleGroups: z.array(requiredTextSchema(40)).max(12).default([]),
-  sets: z.array(workoutSetSchema).max(200),
-  notes: optional(textSchema(4000)),
+  sets: z.array(workoutSetSchema).max(WORKOUT_LIMITS.setsPerExercise),
+  notes: optional(textSchema(WORKOUT_LIMITS.noteLength)),
 });
 export type WorkoutExercise = z.infer<typeof workoutExerciseSchema>;
 
@@ -68,8 +70,8 @@ export const workoutSchema = recordSchema({
   startedAt: instantSchema,
   endedAt: optional(instantSchema),
   title: optional(textSchema(200)),
-  notes: optional(textSchema(4000)),
-  exercises: z.array(workoutExerciseSchema).max(100),
+  notes: optional(textSchema(WORKOUT_LIMITS.noteLength)),
+  exercises: z.array(workoutExerciseSchema).max(WORKOUT_LIMITS.exercises),
   importId,
 });
 export type Workout = z.infer<typeof workoutSchema>;
@@ -83,7 +85,7 @@ export const cardioEntrySchema = recordSchema({
   durationMin: z.number().nonnegative().max(100_000),
   distanceKm: optional(z.number().nonnegative().max(100_000)),
   avgHr: optional(z.int().positive().max(1000)),
-  notes: optional(textSchema(4000)),
+  notes: optional(textSchema(WORKOUT_LIMITS.noteLength)),
   importId,
 });
 export type CardioEntry = z.infer<typeof cardioEntrySchema>;

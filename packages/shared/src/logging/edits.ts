@@ -1,0 +1,108 @@
+import { WORKOUT_LIMITS } from '../contracts';
+import { localDay } from '../dates';
+import type {
+  DraftExercise,
+  DraftSet,
+  FieldValue,
+  SetAddress,
+  SetField,
+  SetNumbers,
+  WorkoutDraft,
+} from './draft';
+
+// Every edit keeps the identity of what it does not touch, so that only the changed row redraws.
+
+interface Keyed {
+  key: number;
+}
+
+export const nextKey = (items: readonly Keyed[]) =>
+  Math.max(-1, ...items.map(({ key }) => key)) + 1;
+
+const changing = <Item extends Keyed>(items: Item[], key: number, change: (item: Item) => Item) =>
+  items.map((item) => (item.key === key ? change(item) : item));
+
+const without = <Item extends Keyed>(items: Item[], key: number) =>
+  items.filter((item) => item.key !== key);
+
+const inserting = <Item>(items: Item[], index: number, item: Item) => [
+  ...items.slice(0, index),
+  item,
+  ...items.slice(index),
+];
+
+export const editExercise = (
+  draft: WorkoutDraft,
+  key: number,
+  change: (exercise: DraftExercise) => Partial<DraftExercise>,
+): WorkoutDraft => ({
+  ...draft,
+  exercises: changing(draft.exercises, key, (exercise) => ({ ...exercise, ...change(exercise) })),
+});
+
+export const removeExercise = (draft: WorkoutDraft, key: number): WorkoutDraft => ({
+  ...draft,
+  exercises: without(draft.exercises, key),
+});
+
+export const insertExercise = (
+  draft: WorkoutDraft,
+  index: number,
+  exercise: DraftExercise,
+): WorkoutDraft => ({
+  ...draft,
+  exercises: inserting(draft.exercises, index, { ...exercise, key: nextKey(draft.exercises) }),
+});
+
+export function moveExercise(draft: WorkoutDraft, from: number, to: number): WorkoutDraft {
+  const moved = draft.exercises[from];
+  if (!moved || to < 0) return draft;
+  return { ...draft, exercises: inserting(without(draft.exercises, moved.key), to, moved) };
+}
+
+export const editSet = (draft: WorkoutDraft, at: SetAddress, changes: Partial<DraftSet>) =>
+  editExercise(draft, at.exerciseKey, ({ sets }) => ({
+    sets: changing(sets, at.setKey, (set) => ({ ...set, ...changes })),
+  }));
+
+export const enterValue = (
+  draft: WorkoutDraft,
+  at: SetAddress,
+  field: SetField,
+  value: FieldValue | undefined,
+) => editSet(draft, at, { [field]: value, confirmed: false });
+
+export const tickSet = (draft: WorkoutDraft, at: SetAddress, numbers: SetNumbers) =>
+  editSet(draft, at, { ...numbers, done: true, confirmed: true });
+
+export const removeSet = (draft: WorkoutDraft, at: SetAddress) =>
+  editExercise(draft, at.exerciseKey, ({ sets }) => ({ sets: without(sets, at.setKey) }));
+
+/** Without an `index`, a work set goes last and a warm-up ahead of the first work set. */
+export const addSet = (
+  draft: WorkoutDraft,
+  exerciseKey: number,
+  set: Partial<DraftSet> = {},
+  index?: number,
+) =>
+  editExercise(draft, exerciseKey, ({ sets }) => {
+    if (sets.length >= WORKOUT_LIMITS.setsPerExercise) return {};
+    const firstWork = sets.findIndex(({ warmup }) => !warmup);
+    const usual = set.warmup && firstWork >= 0 ? firstWork : sets.length;
+    return { sets: inserting(sets, index ?? usual, { done: false, ...set, key: nextKey(sets) }) };
+  });
+
+/** After this long with no tick, an open workout is taken to have been left, not trained. */
+export const IDLE_MS = 2 * 3_600_000;
+
+/** Notes a tick's time. A workout that was laid out long before really starts at its first set. */
+export function noteTick(draft: WorkoutDraft, nowMs: number): WorkoutDraft {
+  const startsNow =
+    draft.lastTickAtMs === undefined &&
+    draft.date === draft.startedOn &&
+    nowMs - Date.parse(draft.startedAt) > IDLE_MS;
+  if (!startsNow) return { ...draft, lastTickAtMs: nowMs };
+  const date = localDay(nowMs);
+  const startedAt = new Date(nowMs).toISOString();
+  return { ...draft, date, startedOn: date, startedAt, lastTickAtMs: nowMs };
+}

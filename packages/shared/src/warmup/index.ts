@@ -1,0 +1,3 @@
+export * from './countdown';
+export * from './routines';
+export * from './steps';
