@@ -9,6 +9,7 @@ import { AnalysesModule } from './analyses/analyses.module';
 import { CoachModule } from './coach/coach.module';
 import { CoreModule, type ServerParts } from './core.module';
 import { DeletionModule } from './deletion/deletion.module';
+import { ExportModule } from './export/export.module';
 import { HealthModule } from './health/health.module';
 import { ErrorFilter } from './http/error.filter';
 import { listen, stopListening } from './http/listener';
@@ -28,6 +29,7 @@ import { RewardsModule } from './rewards/rewards.module';
     AnalysesModule,
     CoachModule,
     DeletionModule,
+    ExportModule,
     HealthModule,
     MediaModule,
     RecordsModule,
