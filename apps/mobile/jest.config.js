@@ -1,5 +1,5 @@
 // Libraries that ship only ES modules, which Jest has to compile.
-const esModules = 'uuid|d3-|internmap|gifted-charts-core|@shopify/flash-list';
+const esModules = 'uuid|d3-|internmap|@shopify/flash-list';
 
 module.exports = {
   testTimeout: 120_000,

@@ -71,7 +71,7 @@ export function generateHistory({ years, seed, today }: HistoryOptions): History
         updatedAt: createdAt,
         displayName: 'Sam',
         level: 'intermediate',
-        disciplines: ['powerlifting', 'running'],
+        disciplines: ['Powerlifting', 'Running'],
         goals: ['Get stronger'],
         units: 'kg',
         bodyWeight: 78,

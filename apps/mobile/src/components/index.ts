@@ -23,3 +23,4 @@ export * from './tag';
 export * from './text';
 export * from './toast';
 export * from './touchable';
+export * from './use-width';

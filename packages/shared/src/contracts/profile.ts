@@ -1,5 +1,12 @@
 import { z } from 'zod';
-import { idSchema, instantSchema, optional, recordSchema, requiredTextSchema } from './fields';
+import {
+  daySchema,
+  idSchema,
+  instantSchema,
+  optional,
+  recordSchema,
+  requiredTextSchema,
+} from './fields';
 
 export const LEVELS = ['beginner', 'intermediate', 'advanced'] as const;
 export type Level = (typeof LEVELS)[number];
@@ -24,6 +31,8 @@ export const profileSchema = recordSchema({
   units: z.enum(UNIT_SYSTEMS),
   /** In kg, as given at onboarding. */
   bodyWeight: optional(z.number().nonnegative().max(1000)),
+  /** The lifter's own day when that weight was given. */
+  bodyWeightOn: optional(daySchema),
   createdAt: optional(instantSchema),
   /** The server fills in `uid` and `points`, whatever a client sends. */
   uid: optional(idSchema),

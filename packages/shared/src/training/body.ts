@@ -1,4 +1,4 @@
-import { BODY_SITES, type BodyEntry } from '../contracts';
+import { BODY_SITES, type BodyEntry, type Profile } from '../contracts';
 import { chronologically } from '../dates';
 import { bodyLength, weight } from '../units';
 import { byDate, type DatedValue } from './series';
@@ -13,6 +13,20 @@ export const bodyValue = (entry: BodyEntry, metric: BodyMetric) =>
   metric === 'weight'
     ? entry.weightKg
     : entry.measurements.find((measurement) => measurement.site === metric)?.cm;
+
+export const STARTING_WEIGHT_ID = 'starting-weight';
+
+/** The entries, then the weight given at onboarding as one more. That one earns no points. */
+export function withStartingWeight(
+  entries: readonly BodyEntry[],
+  profile: Profile | undefined,
+): readonly BodyEntry[] {
+  if (!profile?.bodyWeight) return entries;
+  const updatedAt = profile.createdAt ?? profile.updatedAt;
+  const date = profile.bodyWeightOn ?? updatedAt.slice(0, 10);
+  const weightKg = profile.bodyWeight;
+  return [...entries, { id: STARTING_WEIGHT_ID, updatedAt, date, weightKg, measurements: [] }];
+}
 
 /** One value a day, from the earliest. Of two on a day, the one saved last stands. */
 export function bodySeries(entries: readonly BodyEntry[], metric: BodyMetric): DatedValue[] {

@@ -1,5 +1,5 @@
 import type { Units } from '../contracts';
-import { formatNumber, roundTo } from './wording';
+import { formatChange, formatNumber, roundTo } from './wording';
 
 /** A quantity that is stored in metric units, unrounded, and shown in the lifter's own. */
 export interface Quantity {
@@ -12,6 +12,10 @@ export interface Quantity {
   shown(stored: number, units: Units, decimals?: number): number;
   /** With its unit: "102.5 kg". */
   format(stored: number, units: Units, decimals?: number): string;
+  /** The same with number and unit apart, for a big figure. */
+  figure(stored: number, units: Units, decimals?: number): { value: string; unit: string };
+  /** A difference, with its sign: "+2.5 kg". */
+  formatChange(stored: number, units: Units): string;
 }
 
 function quantity(
@@ -32,6 +36,11 @@ function quantity(
     shown,
     format: (stored, units, decimals) =>
       `${formatNumber(shown(stored, units, decimals), 3)} ${names[units]}`,
+    figure: (stored, units, decimals) => ({
+      value: formatNumber(shown(stored, units, decimals), 3),
+      unit: names[units],
+    }),
+    formatChange: (stored, units) => `${formatChange(fromStored(stored, units))} ${names[units]}`,
   };
 }
 

@@ -12,6 +12,7 @@ import {
   Wordmark,
 } from '@/components';
 import { signOut } from '@/features/account/account-actions';
+import { today } from '@/platform/today';
 import { saveRecord } from '@/sync';
 import { space } from '@/theme';
 import { useProfileForm } from './profile-form';
@@ -57,7 +58,12 @@ export function OnboardingScreen() {
       )
         return;
     }
-    saveRecord('profile', { ...answers, id: SINGLETON_ID, createdAt: new Date().toISOString() });
+    saveRecord('profile', {
+      ...answers,
+      id: SINGLETON_ID,
+      bodyWeightOn: today(),
+      createdAt: new Date().toISOString(),
+    });
   });
 
   async function advance() {

@@ -1,0 +1,141 @@
+import { countOf, formatDay, type DatedValue } from '@midfoot/shared';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Circle, Line, Path } from 'react-native-svg';
+import { corner, space, typeScale, usePalette } from '@/theme';
+import { Column } from '../layout';
+import { Text } from '../text';
+import { useWidth } from '../use-width';
+import { ChartFrame } from './chart-frame';
+import { dotsPath, linePath, nearestTo, PLOT, timeAxis, valueScale, type Spot } from './geometry';
+
+export interface ChartPoint extends DatedValue {
+  /** Drawn in gold. */
+  isRecord?: boolean;
+  /** Drawn hollow, and left out of the line. */
+  estimated?: boolean;
+}
+
+interface TimeChartProps<Point> {
+  label: string;
+  /** From the earliest, and all inside the range. */
+  points: readonly Point[];
+  range: { from: string; to: string };
+  /** With a trend, that is the line and the points lie around it. */
+  trend?: readonly DatedValue[];
+  /** From a stored value to the axis's unit. */
+  toAxis?: (value: number) => number;
+  /** The most that a value can be. */
+  ceiling?: number;
+  describe: (point: Point) => string;
+}
+
+const MOST_LARGE_DOTS = 40;
+
+function Series({ spots, trend }: { spots: (Spot & { point: ChartPoint })[]; trend?: Spot[] }) {
+  const palette = usePalette();
+  const solid = spots.filter(({ point }) => !point.estimated);
+  const line = trend ?? solid;
+  const path = linePath(line);
+  const isSparse = spots.length <= MOST_LARGE_DOTS;
+  const marked = (mark: 'isRecord' | 'estimated') =>
+    dotsPath(
+      spots.filter(({ point }) => point[mark]),
+      isSparse ? 4 : 2.5,
+    );
+  return (
+    <>
+      {line.length > 1 && (
+        <Path
+          d={`${path}V${PLOT.bottom}H${line[0]?.x}Z`}
+          fill={palette.tint.accent}
+          opacity={0.6}
+        />
+      )}
+      {trend && <Path d={dotsPath(solid, isSparse ? 2.5 : 1.5)} fill={palette.faint} />}
+      <Path d={path} fill="none" stroke={palette.accent} strokeWidth={2} strokeLinejoin="round" />
+      {!trend && isSparse && <Path d={dotsPath(solid, 3)} fill={palette.accent} />}
+      <Path d={marked('isRecord')} fill={palette.gold} />
+      <Path d={marked('estimated')} fill={palette.page} stroke={palette.soft} strokeWidth={1.5} />
+    </>
+  );
+}
+
+/** Values on a true time axis. The line above it reads out the touched one, or else the latest. */
+export function TimeChart<Point extends ChartPoint>(props: TimeChartProps<Point>) {
+  const palette = usePalette();
+  const [first] = props.points;
+  const last = props.points.at(-1);
+  return first && last ? (
+    <Plot {...props} first={first} last={last} />
+  ) : (
+    <View style={[styles.empty, { backgroundColor: palette.card }]}>
+      <Text tone="faint" centered>
+        Nothing in this range. Try a longer one.
+      </Text>
+    </View>
+  );
+}
+
+function Plot<Point extends ChartPoint>({
+  label,
+  points,
+  first,
+  last,
+  range,
+  trend,
+  toAxis = Number,
+  ceiling,
+  describe,
+}: TimeChartProps<Point> & { first: Point; last: Point }) {
+  const palette = usePalette();
+  const [width, onLayout] = useWidth();
+  const [touched, setTouched] = useState<Point>();
+
+  const values = [...points, ...(trend ?? [])].map(({ value }) => toAxis(value));
+  const y = valueScale(values, ceiling);
+  const axis = timeAxis(range.from, range.to, width);
+  const place = ({ date, value }: DatedValue) => ({ x: axis.xOf(date), y: y(toAxis(value)) });
+  const spots = width ? points.map((point) => ({ ...place(point), point })) : [];
+
+  const shown = touched && points.includes(touched) ? touched : last;
+  const marker = place(shown);
+  const spoken = (point: Point) => `${describe(point)} on ${formatDay(point.date)}`;
+  const span = first === last ? spoken(last) : `from ${spoken(first)} to ${spoken(last)}`;
+
+  return (
+    <Column gap="sm">
+      <Text kind="small" tone="faint" numberOfLines={1} tabular>
+        {formatDay(shown.date)} · <Text kind="label">{describe(shown)}</Text>
+      </Text>
+      <ChartFrame
+        summary={`${label}: ${countOf(points.length, 'value')}, ${span}`}
+        dateTicks={axis.ticks}
+        onTouch={(x) => setTouched(nearestTo(x, spots).point)}
+        {...{ width, y, onLayout }}
+      >
+        <Series spots={spots} trend={width ? trend?.map(place) : undefined} />
+        {shown === touched && (
+          <Line x1={marker.x} x2={marker.x} y1={PLOT.top} y2={PLOT.bottom} stroke={palette.faint} />
+        )}
+        <Circle
+          cx={marker.x}
+          cy={marker.y}
+          r={6.5}
+          fill="none"
+          stroke={palette.ink}
+          strokeWidth={1.5}
+        />
+      </ChartFrame>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  empty: {
+    height: typeScale.small.lineHeight + space.sm + PLOT.height,
+    justifyContent: 'center',
+    padding: space.lg,
+    borderRadius: corner.card,
+  },
+});
