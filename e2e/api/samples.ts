@@ -41,3 +41,13 @@ export const doneAnalysis = (id: string, fields = {}) => ({
   ],
   ...fields,
 });
+
+export const photoRecord = (id: string, path: string) => ({
+  id,
+  path,
+  pose: 'front',
+  takenAt: '2026-03-02',
+});
+
+/** For `expect.poll`, on a machine that may be busy. */
+export const PATIENCE = { timeout: 60_000, interval: 100 };

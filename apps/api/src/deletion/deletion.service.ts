@@ -4,7 +4,7 @@ import { users } from '../accounts/tables';
 import { SYSTEM_DATABASE, type SystemDatabase } from '../database/database';
 import { UserDatabase } from '../database/user-database';
 import { defineJob } from '../jobs/job-kind';
-import { forgetJobsOf } from '../jobs/forget-jobs';
+import { forgetJobsOf } from '../jobs/job-table';
 import { JobQueue } from '../jobs/job-queue';
 import { LOG, type Log } from '../log';
 import { Scratch } from '../media/scratch';

@@ -1,6 +1,6 @@
 export interface JobKind<Data extends object> {
   name: string;
-  /** A job that has run this long is taken for dead, and tried again. */
+  /** A job that has run this long is taken to hang, and tried again. */
   expireInSeconds: number;
   /** How many more tries follow a throw, a shutdown or a dead worker. */
   retryLimit: number;
@@ -13,7 +13,8 @@ export interface JobKind<Data extends object> {
 export interface JobContext {
   /** Aborts when the worker shuts down. Throw, and another worker takes the job at once. */
   signal: AbortSignal;
-  isLastTry: boolean;
+  /** Counts this try too. */
+  tries: number;
 }
 
 export type JobHandler<Data> = (data: Data, context: JobContext) => Promise<void>;

@@ -1,4 +1,5 @@
 import { setMaxListeners } from 'node:events';
+import { setTimeout as sleep } from 'node:timers/promises';
 import {
   Inject,
   Injectable,
@@ -14,9 +15,11 @@ import { isSessionRefused } from '../http/api-error';
 import { LOG, type Log } from '../log';
 import { SETTINGS, type Settings } from '../settings';
 import { definedJobs, type JobHandler, type JobKind } from './job-kind';
-import { listenForJobs, WAKE_CHANNEL } from './wake-ups';
+import { renewLease } from './job-table';
+import { listenForJobs, RECONNECT_MS, WAKE_CHANNEL } from './wake-ups';
 
 const MAINTENANCE_SEC = 5;
+const HEARTBEAT_MS = 5000;
 const SHUTDOWN_MS = 10_000;
 
 const policyOf = ({ expireInSeconds, retryLimit, retryDelay = 0 }: JobKind<object>) => ({
@@ -110,14 +113,24 @@ export class JobQueue implements OnModuleInit, BeforeApplicationShutdown {
 
   private async run<Data>(job: PgBoss.JobWithMetadata<Data>, handle: JobHandler<Data>) {
     const { signal } = this.shutdown;
+    const renew = () =>
+      this.db.execute(renewLease(job)).then(
+        () => true,
+        () => false,
+      );
+    const heartbeat = setInterval(renew, HEARTBEAT_MS);
     try {
-      await handle(job.data, { signal, isLastTry: job.retryCount >= job.retryLimit });
+      await renew();
+      await handle(job.data, { signal, tries: job.retryCount + 1 });
     } catch (err) {
       if (isSessionRefused(err)) return;
       if (!signal.aborted) this.log.error({ err, queue: job.name }, 'Job failed');
       // pg-boss stores what is thrown, and the original may quote a lifter's data.
       throw new Error('The job failed. The worker has logged why.');
     } finally {
+      clearInterval(heartbeat);
+      // pg-boss has one try at noting how the job ended, so it waits here for the database.
+      while (!signal.aborted && !(await renew())) await sleep(RECONNECT_MS);
       // Left alone, pg-boss waits out its polling interval before it looks for the next job.
       this.wake(job.name);
     }

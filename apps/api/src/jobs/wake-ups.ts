@@ -4,7 +4,7 @@ import pg from 'pg';
 
 export const WAKE_CHANNEL = 'midfoot_jobs';
 
-const RECONNECT_MS = 1000;
+export const RECONNECT_MS = 1000;
 
 /** Reports each queue that gets a job, until the signal aborts. Polling covers any gap. */
 export async function listenForJobs(

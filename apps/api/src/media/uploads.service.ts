@@ -4,6 +4,8 @@ import type { StoredMedia } from '@midfoot/shared';
 import { Inject, Injectable } from '@nestjs/common';
 import type { Request } from 'express';
 import pLimit from 'p-limit';
+import { readAccount } from '../accounts/read-account';
+import { UserDatabase } from '../database/user-database';
 import { ApiError } from '../http/api-error';
 import { MediaLibrary } from './media-library';
 import { preparePhoto } from './prepare-photo';
@@ -27,6 +29,7 @@ export class UploadsService {
   private readonly converting = pLimit(1);
 
   constructor(
+    @Inject(UserDatabase) private readonly database: UserDatabase,
     @Inject(MediaLibrary) private readonly library: MediaLibrary,
     @Inject(Scratch) private readonly scratch: Scratch,
   ) {}
@@ -35,6 +38,8 @@ export class UploadsService {
     return this.scratch.use(userId, async (folder) => {
       const file = join(folder, 'upload');
       const bytes = await receiveUpload(request, file);
+      // An account deleted during a slow upload has taken the file with it.
+      await this.database.read(userId, readAccount);
       if (bytes === 0) throw new ApiError(422, 'empty-file', 'This file is empty.');
 
       const kind = await uploadKindOf(file);

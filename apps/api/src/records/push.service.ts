@@ -13,9 +13,11 @@ import { settleEdit } from './settle-edit';
 /** Ten years of logs take about 15 MB. */
 const RECORD_MB_PER_USER = 250;
 
+const asStored = (record: object): unknown => JSON.parse(JSON.stringify(record));
+
 const isReplay = (edit: PushedEdit, stored: StoredVersion) =>
   edit.updatedAt === stored.updatedAt &&
-  (edit.action === 'write' ? isDeepStrictEqual(edit.record, stored.data) : !stored.data);
+  (edit.action === 'write' ? isDeepStrictEqual(asStored(edit.record), stored.data) : !stored.data);
 
 function withAccountFields(edit: PushedEdit, account: Account): PushedEdit {
   if (edit.action !== 'write' || !('displayName' in edit.record)) return edit;
