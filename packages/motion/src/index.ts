@@ -6,3 +6,5 @@ export { adviseLifter } from './scoring/advice';
 export { replayOf } from './scoring/replay';
 export { findReps, findView, scoreTracks } from './scoring/score-tracks';
 export { PROCESS_NODE_ARGS } from './engine/files';
+export { startMotionEngine, type MotionEngine, type MotionEngineOptions } from './engine/engine';
+export type { MeasuredClip } from './engine/measure-clip';

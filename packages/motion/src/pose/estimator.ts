@@ -1,30 +1,33 @@
 import { readFile } from 'node:fs/promises';
 import type { Keypoint, Point } from '../tracks';
-import { type Frame, toRgb } from '../video/frame';
+import { type Frame, type Grid, placeOn, toRgb } from '../video/frame';
 import { GRID_SIDE, type HeadName, INPUT_NAME, INPUT_SIDE } from './model';
 import { type Person, readPeople } from './read-heads';
 
 /** The square of a frame that the model is shown, by its centre. It may overhang the frame. */
 export interface Crop extends Point {
   side: number;
+  /** How far the crop's top leans to the right, in radians. */
+  tilt: number;
   /** Show the model its mirror image. The answer is still in the frame's own terms. */
   mirrored?: boolean;
 }
 
-export type FindPeople = (frame: Frame, crop: Crop) => Promise<Person[]>;
+export type FindPeople = (frame: Frame, crop: Crop, signal?: AbortSignal) => Promise<Person[]>;
 
 const INPUT_PIXELS = INPUT_SIDE ** 2;
+const CELL_PIXELS = INPUT_SIDE / GRID_SIDE;
 
-function cutOut(frame: Frame, { x, y, side, mirrored }: Crop): Float32Array {
-  const across = mirrored ? -side : side;
-  const rgb = toRgb(frame, {
-    left: x - across / 2,
-    top: y - side / 2,
-    stepX: across / INPUT_SIDE,
-    stepY: side / INPUT_SIDE,
-    columns: INPUT_SIDE,
-    rows: INPUT_SIDE,
-  });
+/** The model's pixels, as places in the frame. */
+function gridOf({ x, y, side, tilt, mirrored }: Crop): Grid {
+  const step = side / INPUT_SIDE;
+  const down = { x: -Math.sin(tilt) * step, y: Math.cos(tilt) * step };
+  const across = mirrored ? { x: -down.y, y: down.x } : { x: down.y, y: -down.x };
+  return { centre: { x, y }, across, down, columns: INPUT_SIDE, rows: INPUT_SIDE };
+}
+
+function cutOut(frame: Frame, crop: Crop): Float32Array {
+  const rgb = toRgb(frame, gridOf(crop));
   const input = new Float32Array(rgb.length);
   for (let colour = 0; colour < 3; colour++) {
     for (let pixel = 0; pixel < INPUT_PIXELS; pixel++) {
@@ -39,8 +42,7 @@ const oppositeJoint = (joint: number) => (joint === 0 ? 0 : joint + (joint % 2 ?
 
 function placeInFrame({ centre, joints }: Person, crop: Crop): Person {
   const place = ({ x, y, score }: Keypoint) => ({
-    x: crop.x + (x / GRID_SIDE - 0.5) * (crop.mirrored ? -crop.side : crop.side),
-    y: crop.y + (y / GRID_SIDE - 0.5) * crop.side,
+    ...placeOn(gridOf(crop), x * CELL_PIXELS, y * CELL_PIXELS),
     score,
   });
   const named = crop.mirrored ? joints.map((own, at) => joints[oppositeJoint(at)] ?? own) : joints;

@@ -1,3 +1,5 @@
+import type { Point } from '../tracks';
+
 /** One upright picture, as BT.709 4:2:0: a brightness plane, then two half-size colour planes. */
 export interface Frame {
   atSec: number;
@@ -6,8 +8,8 @@ export interface Frame {
   planes: Uint8Array;
 }
 
-export const frameAt = (frames: Frame[], atSec: number) =>
-  frames.reduce((a, b) => (Math.abs(b.atSec - atSec) < Math.abs(a.atSec - atSec) ? b : a));
+export const nearestTo = <Item extends { atSec: number }>(items: Item[], atSec: number) =>
+  items.reduce((a, b) => (Math.abs(b.atSec - atSec) < Math.abs(a.atSec - atSec) ? b : a));
 
 export interface Plane {
   width: number;
@@ -38,29 +40,45 @@ export function sample({ width, height, values }: Plane, x: number, y: number): 
   return top + (bottom - top) * (down - row);
 }
 
-/** A grid of places in a frame: the corner it starts from, and the step between them. */
+/** Rows and columns of places in a frame. `across` and `down` are the steps between them. */
 export interface Grid {
-  left: number;
-  top: number;
-  stepX: number;
-  stepY: number;
+  centre: Point;
+  across: Point;
+  down: Point;
   columns: number;
   rows: number;
 }
 
+export function placeOn(grid: Grid, column: number, row: number): Point {
+  const { centre, across, down } = grid;
+  const [right, below] = [column - grid.columns / 2, row - grid.rows / 2];
+  return {
+    x: centre.x + right * across.x + below * down.x,
+    y: centre.y + right * across.y + below * down.y,
+  };
+}
+
+const everyPixel = ({ width, height }: Frame): Grid => ({
+  centre: { x: width / 2, y: height / 2 },
+  across: { x: 1, y: 0 },
+  down: { x: 0, y: 1 },
+  columns: width,
+  rows: height,
+});
+
 /** Red, green and blue at each place of the grid, row by row. Black outside the frame. */
-export function toRgb(frame: Frame, grid: Grid): Uint8ClampedArray {
-  const { left, top, stepX, stepY, columns, rows } = grid;
+export function toRgb(frame: Frame, grid = everyPixel(frame)): Uint8ClampedArray {
+  const { across, columns, rows } = grid;
   const [luma, blues, reds] = planesOf(frame);
   const rgb = new Uint8ClampedArray(columns * rows * 3);
   // When shrinking, four spread taps keep noise and fine texture from flickering.
-  const spread = Math.max(0, stepY - 1) / 4;
+  const spread = Math.max(0, Math.hypot(across.x, across.y) - 1) / 4;
   for (let row = 0; row < rows; row++) {
-    const y = top + (row + 0.5) * stepY;
-    if (y < 0 || y > frame.height) continue;
+    const start = placeOn(grid, 0.5, row + 0.5);
     for (let column = 0; column < columns; column++) {
-      const x = left + (column + 0.5) * stepX;
-      if (x < 0 || x > frame.width) continue;
+      const x = start.x + column * across.x;
+      const y = start.y + column * across.y;
+      if (x < 0 || x > frame.width || y < 0 || y > frame.height) continue;
       const taps =
         sample(luma, x - spread, y - spread) +
         sample(luma, x + spread, y - spread) +

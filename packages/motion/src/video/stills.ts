@@ -1,6 +1,6 @@
 import type { Measurement } from '@midfoot/shared';
 import sharp from 'sharp';
-import { type Frame, frameAt, toRgb } from './frame';
+import { type Frame, nearestTo, toRgb } from './frame';
 
 const MOST_KEY_FRAMES = 6;
 const THUMBNAIL_SIDE = 480;
@@ -8,8 +8,7 @@ const THUMBNAIL_SIDE = 480;
 /** Made from bare pixels, so it carries no tag of the upload's. */
 function toJpeg(frame: Frame, longestSide = Math.max(frame.width, frame.height)): Promise<Buffer> {
   const { width, height } = frame;
-  const rgb = toRgb(frame, { left: 0, top: 0, stepX: 1, stepY: 1, columns: width, rows: height });
-  return sharp(rgb, { raw: { width, height, channels: 3 } })
+  return sharp(toRgb(frame), { raw: { width, height, channels: 3 } })
     .resize(longestSide, longestSide, { fit: 'inside', withoutEnlargement: true })
     .jpeg({ quality: 80 })
     .toBuffer();
@@ -31,11 +30,11 @@ function tellingMoments({ reps, checks }: Measurement, durationSec: number): num
 /** The JPEGs of a measured clip: key frames in time order, and a thumbnail. */
 export async function makeStills(frames: Frame[], measurement: Measurement, durationSec: number) {
   const moments = tellingMoments(measurement, durationSec);
-  const chosen = [...new Set(moments.map((atSec) => frameAt(frames, atSec)))]
+  const chosen = [...new Set(moments.map((atSec) => nearestTo(frames, atSec)))]
     .slice(0, MOST_KEY_FRAMES)
     .sort((a, b) => a.atSec - b.atSec);
   const [thumbnail, ...keyFrames] = await Promise.all([
-    toJpeg(frameAt(frames, moments[0] ?? 0), THUMBNAIL_SIDE),
+    toJpeg(nearestTo(frames, moments[0] ?? 0), THUMBNAIL_SIDE),
     ...chosen.map((frame) => toJpeg(frame)),
   ]);
   return { keyFrames, thumbnail };

@@ -1,0 +1,100 @@
+// Telling people apart from their joints alone.
+import { JOINTS, type LiftType } from '@midfoot/shared';
+import type { Crop } from '../pose/estimator';
+import { distance } from '../scoring/body/geometry';
+import { jointOf, type Part } from '../scoring/body/pose';
+import { mean } from '../scoring/series';
+import type { Keypoint } from '../tracks';
+import type { Size } from '../video/picture-filters';
+
+/** Below this score the model is guessing. */
+const SEEN = 0.2;
+
+const sidesOf = (joints: Keypoint[], part: Part) =>
+  [jointOf({ joints }, 'left', part), jointOf({ joints }, 'right', part)] as const;
+
+/** Between the left and right joint, nearer the surer one. */
+export function middleOf(joints: Keypoint[], part: Part): Keypoint {
+  const [left, right] = sidesOf(joints, part);
+  const share = right.score / (left.score + right.score || 1);
+  return {
+    x: left.x + (right.x - left.x) * share,
+    y: left.y + (right.y - left.y) * share,
+    score: Math.max(left.score, right.score),
+  };
+}
+
+/** The trunk's length, judged from whichever part of the body is least foreshortened. */
+export function bodySize(joints: Keypoint[]): number {
+  const span = (a: Keypoint, b: Keypoint) =>
+    Math.min(a.score, b.score) > SEEN ? distance(a, b) : 0;
+  const [hip, knee] = [middleOf(joints, 'hip'), middleOf(joints, 'knee')];
+  return Math.max(
+    1,
+    distance(middleOf(joints, 'shoulder'), hip),
+    span(hip, knee) * 1.2,
+    span(knee, middleOf(joints, 'ankle')) * 1.2,
+    span(...sidesOf(joints, 'shoulder')) * 1.3,
+  );
+}
+
+/** How sure the model is of the better-seen half of the body: a plate may hide the rest. */
+export function presence(joints: Keypoint[]): number {
+  const scores = joints.slice(JOINTS.indexOf('leftShoulder')).map(({ score }) => score);
+  return mean(scores.sort((a, b) => b - a).slice(0, scores.length / 2));
+}
+
+/** From 0 to 1: whether these can be one person, seen so many seconds apart. */
+export function likeness(a: Keypoint[], b: Keypoint[], apartSec: number): number {
+  const sizes = [bodySize(a), bodySize(b)];
+  const reach = Math.min(...sizes) * (0.3 + 0.7 * Math.min(Math.abs(apartSec), 1.5));
+  let near = 0;
+  let weights = Number.EPSILON;
+  for (const part of ['shoulder', 'hip', 'knee', 'ankle'] as const) {
+    const [from, to] = [middleOf(a, part), middleOf(b, part)];
+    const weight = Math.min(from.score, to.score);
+    near += weight / (1 + (distance(from, to) / reach) ** 2);
+    weights += weight;
+  }
+  const sizeMatch = Math.min(1, (1.25 * Math.min(...sizes)) / Math.max(...sizes));
+  return (near / weights) * sizeMatch ** 2;
+}
+
+/** What is known of a clip before anyone is found in it. */
+export interface Scene extends Size {
+  liftType: LiftType;
+}
+
+/**
+ * The model prefers upright people, and so a spotter to someone on a bench. Tilted this far toward
+ * the lifter's head, the picture favours neither, and the one in the middle wins.
+ */
+export const BENCH_TILT = Math.PI / 4;
+
+/** The framing that the model was trained on: hips in the middle, and room around the limbs. */
+export function cropAround(joints: Keypoint[], { width, height, liftType }: Scene): Crop {
+  const { x, y } = middleOf(joints, 'hip');
+  const size = bodySize(joints);
+  const reaches = joints
+    .filter(({ score }) => score > SEEN)
+    .map((joint) => Math.max(Math.abs(joint.x - x), Math.abs(joint.y - y)));
+  const longSide = Math.max(width, height);
+  const side = Math.max(3.6 * size, 2.4 * Math.max(...reaches), longSide / 8);
+  const lean = (middleOf(joints, 'shoulder').x - x) / size;
+  return {
+    x,
+    y,
+    side: Math.min(side, longSide * 1.2),
+    tilt: liftType === 'bench' ? lean * BENCH_TILT : 0,
+  };
+}
+
+/** How much this person looks like the one being filmed: large, plain to see and central. */
+export function prominence(joints: Keypoint[], { width, liftType }: Scene): number {
+  const size = bodySize(joints);
+  const offCentre = Math.min(1, Math.abs((2 * middleOf(joints, 'hip').x) / width - 1));
+  const handsHang = middleOf(joints, 'wrist').y > middleOf(joints, 'shoulder').y + size / 10;
+  const posture = liftType === 'bench' && handsHang ? 0.2 : 1;
+  const sureness = Math.min(1, presence(joints) / 0.7) ** 2;
+  return size * sureness * (1 - 0.6 * offCentre ** 2) * posture;
+}
