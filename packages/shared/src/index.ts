@@ -1,4 +1,5 @@
 export * from './catalogue';
+export * from './chat';
 export * from './contracts';
 export * from './dates';
 export * from './form-changes';

@@ -1,0 +1,1 @@
+export { GeneratePlanScreen as default } from '@/features/coach/plan/generate-plan-screen';
