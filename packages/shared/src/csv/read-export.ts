@@ -1,3 +1,4 @@
+import type { Units } from '../contracts';
 import { chronologically } from '../dates';
 import { countOf } from '../units';
 import { AppWorkoutReader } from './readers/app-workouts';
@@ -15,6 +16,8 @@ import { type RowBatch, splitRows } from './table/split-rows';
 export interface ReadOptions {
   answers?: Partial<ImportAnswers>;
   leaveOutUnlikely?: boolean;
+  /** For the figures in remarks. */
+  units?: Units;
   /** Awaited every few hundred rows with the share done, so a screen can draw. Throw to stop. */
   onProgress?: (share: number) => void | Promise<void>;
 }
@@ -48,7 +51,7 @@ function readRow(cells: string[], number: number, context: RowContext): Row {
  */
 export async function readExport(
   file: { name: string; text: string },
-  { answers = {}, leaveOutUnlikely = false, onProgress }: ReadOptions = {},
+  { answers = {}, leaveOutUnlikely = false, units = 'kg', onProgress }: ReadOptions = {},
 ): Promise<ExportReading> {
   const text = file.text.replace(/^\uFEFF/, '');
   checkIsText(file.name, text);
@@ -67,6 +70,7 @@ export async function readExport(
   const context: RowContext = {
     layout,
     conventions,
+    units,
     keepsUnlikely(row, reason) {
       unlikely.push({ row, reason });
       return !leaveOutUnlikely;

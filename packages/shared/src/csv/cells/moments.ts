@@ -29,7 +29,9 @@ const pad = (value: number) => String(value).padStart(2, '0');
 function spelledOut(cell: string): string {
   if (/^\d{5}([.,]\d+)?$/.test(cell)) {
     const days = Number(cell.replace(',', '.')) - DAYS_FROM_1900_TO_1970;
-    return new Date(Math.round(days * 86_400) * 1000).toISOString().slice(0, 19);
+    return new Date(Math.round(days * 86_400) * 1000)
+      .toISOString()
+      .slice(0, Number.isInteger(days) ? 10 : 19);
   }
   if (/^1\d{9}(\d{3})?$/.test(cell)) return new Date(Number(cell.padEnd(13, '0'))).toISOString();
   return cell

@@ -1,6 +1,6 @@
 export type DecimalMark = '.' | ',';
 
-const BLANK = /^(|-+|–|—|#?n\/?a|nan|null|none|\\N)$/i;
+const BLANK = /^(|-+|–|—|n\/?a|nan|null|none|\\N)$/i;
 
 /** Empty, or what a spreadsheet or script writes for nothing. */
 export const isBlank = (cell: string) => BLANK.test(cell);

@@ -1,8 +1,8 @@
 /** Lower case, without accents. */
 export const fold = (text: string) =>
   text
+    .normalize('NFKD')
     .toLowerCase()
-    .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')
     .normalize('NFC');
 

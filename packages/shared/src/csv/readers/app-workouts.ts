@@ -1,5 +1,6 @@
 import { findExercise } from '../../catalogue';
 import type { CardioEntry, Workout, WorkoutExercise, WorkoutSet } from '../../contracts';
+import { unlikelyCardio, unlikelySet } from '../../logging';
 import type { Moment } from '../cells/moments';
 import { oncePerText } from '../cells/text';
 import { readCardioName } from '../names/cardio-names';
@@ -9,7 +10,6 @@ import type { Logs } from '../reading';
 import { idMaker } from './ids';
 import { quote, type Row, type RowReader, SkippedRow } from './row';
 import { readMark, readSet } from './sets';
-import { keepsCardio, keepsSet } from './unlikely';
 import { addNote, MOST, readExerciseName, WorkoutDraft } from './workout-draft';
 
 /** A shorter distance under a name that we don't know is taken for a carry or a sled push. */
@@ -113,7 +113,7 @@ export class AppWorkoutReader implements RowReader {
   ): void {
     set.weightKg = Math.abs(set.weightKg);
     if (mark === 'warm-up') set.warmup = true;
-    if (!keepsSet(row, name, set)) return;
+    if (!row.stays((units) => unlikelySet(set, units))) return;
     const draft = this.draftOf(row, moment);
     const exercise = this.exerciseOf(row, draft, name);
 
@@ -161,7 +161,7 @@ export class AppWorkoutReader implements RowReader {
       durationMin: seconds / 60,
       ...(distanceKm && { distanceKm }),
     };
-    if (!keepsCardio(row, entry)) return;
+    if (seconds && !row.stays((units) => unlikelyCardio(entry, units))) return;
     if (!/^(running|cycling|rowing|walking)$/i.test(name)) addNote(entry, name, row);
     addNote(entry, row.text('notes'), row);
     this.cardio.push({ entry, during: this.draftOf(row, moment).workout });

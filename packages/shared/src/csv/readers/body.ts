@@ -1,10 +1,15 @@
-import type { BodyEntry } from '../../contracts';
-import { BODY_METRICS, type BodyMetric, bodyValue } from '../../training';
+import type { BodyEntry, Units } from '../../contracts';
+import {
+  BODY_METRICS,
+  type BodyMetric,
+  bodyQuantity,
+  bodyValue,
+  isUnlikelyBodyValue,
+} from '../../training';
 import type { Logs } from '../reading';
 import { type Field, readHeading } from '../table/headings';
 import { idMaker } from './ids';
 import { type Row, type RowReader, SkippedRow } from './row';
-import { keepsBodyValue } from './unlikely';
 
 type Readings = (readonly [BodyMetric, number])[];
 
@@ -23,6 +28,11 @@ function readReadings(row: Row): Readings {
     : row.refuse('measurement', 'is not one that Midfoot tracks');
 }
 
+function unlikelyReading(readings: Readings, units: Units): string | undefined {
+  const [metric, value = 0] = readings.find((reading) => isUnlikelyBodyValue(...reading)) ?? [];
+  return metric && `${bodyQuantity(metric).format(value, units)} is an unusual ${metric}.`;
+}
+
 /** Reads body weights and measurements. */
 export class BodyReader implements RowReader {
   private readonly entries: BodyEntry[] = [];
@@ -35,7 +45,7 @@ export class BodyReader implements RowReader {
     if (id && this.latest.has(id)) row.refuse('id', 'is on an earlier row too');
     const readings = readReadings(row);
     if (!readings.length && !id) throw new SkippedRow('It has no measurement that Midfoot tracks.');
-    if (!readings.every(([metric, value]) => keepsBodyValue(row, metric, value))) return;
+    if (!row.stays((units) => unlikelyReading(readings, units))) return;
 
     // One day's rows make one entry, until a measurement is taken a second time.
     const open = this.latest.get(id ?? day);

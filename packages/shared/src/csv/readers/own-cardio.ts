@@ -1,8 +1,8 @@
 import { CARDIO_TYPES, type CardioEntry } from '../../contracts';
+import { unlikelyCardio } from '../../logging';
 import type { Logs } from '../reading';
 import { idMaker } from './ids';
 import type { Row, RowReader } from './row';
-import { keepsCardio } from './unlikely';
 import { addNote } from './workout-draft';
 
 /** Reads our own cardio export: a row for each entry. */
@@ -27,7 +27,7 @@ export class OwnCardioReader implements RowReader {
     };
     if (this.entries.has(entry.id)) row.refuse('id', 'is on an earlier row too');
     addNote(entry, row.text('notes'), row);
-    if (keepsCardio(row, entry)) this.entries.set(entry.id, entry);
+    if (row.stays((units) => unlikelyCardio(entry, units))) this.entries.set(entry.id, entry);
   }
 
   finish(): Partial<Logs> {

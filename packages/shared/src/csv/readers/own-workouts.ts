@@ -1,8 +1,8 @@
+import { unlikelySet } from '../../logging';
 import type { Logs } from '../reading';
 import { idMaker } from './ids';
 import type { Row, RowReader } from './row';
 import { readMark, readSet } from './sets';
-import { keepsSet } from './unlikely';
 import { addNote, MOST, readExerciseName, WorkoutDraft } from './workout-draft';
 
 const DONE: Record<string, boolean> = { yes: true, true: true, no: false, false: false };
@@ -19,7 +19,7 @@ export class OwnWorkoutReader implements RowReader {
     );
     const name = hasSet || row.cell('exercise') ? readExerciseName(row) : undefined;
     const set = hasSet ? readOwnSet(row) : undefined;
-    if (name && set && !keepsSet(row, name, set)) return;
+    if (set && !row.stays((units) => unlikelySet(set, units))) return;
 
     const draft = this.draftOf(row);
     addNote(draft.workout, row.text('workoutNotes'), row);

@@ -1,4 +1,4 @@
-import { idSchema } from '../../contracts';
+import { idSchema, type Units } from '../../contracts';
 import { formatNumber } from '../../units';
 import { readDuration } from '../cells/durations';
 import type { Moment } from '../cells/moments';
@@ -26,6 +26,7 @@ export interface RowReader {
 export interface RowContext {
   layout: Layout;
   conventions: Conventions;
+  units: Units;
   /** Notes a row that looks like a slip, and says whether to keep it. */
   keepsUnlikely(row: number, reason: string): boolean;
   noteShortened(row: number, reason: string): void;
@@ -33,6 +34,9 @@ export interface RowContext {
 
 /** The most that a record can hold, in kg, km, cm and seconds. */
 const MOST = { weight: 1_000_000, distance: 100_000, length: 10_000, time: 1_000_000 };
+
+/** Digits and letters as East Asian keyboards type them. */
+const FULL_WIDTH = /[！-～]/;
 
 /** One row's cells as typed values, in stored units. A cell that cannot be read skips the row. */
 export class Row {
@@ -70,8 +74,13 @@ export class Row {
     throw new SkippedRow(cell ? `${heading} ${quote(cell)} ${fault}.` : `${heading} is empty.`);
   }
 
-  keepsUnlikely(reason: string): boolean {
-    return this.context.keepsUnlikely(this.number, reason);
+  /** Whether the row stays. `doubt` says why it looks like a slip, if it does. */
+  stays(doubt: (units: Units) => string | undefined): boolean {
+    const [reason, exercise] = [doubt(this.context.units), this.cell('exercise')];
+    return (
+      !reason ||
+      this.context.keepsUnlikely(this.number, exercise ? `${exercise}: ${reason}` : reason)
+    );
   }
 
   noteShortened(reason: string): void {
@@ -88,7 +97,8 @@ export class Row {
   private value(field: Field): string | undefined {
     const cell = this.cell(field);
     if (cell.length > LONGEST_VALUE) this.refuse(field, 'is too long');
-    return cell && !isBlank(cell) ? cell : undefined;
+    if (!cell || isBlank(cell)) return undefined;
+    return FULL_WIDTH.test(cell) ? cell.normalize('NFKC') : cell;
   }
 
   moment(field: 'startedAt' | 'endedAt'): Moment | undefined {
