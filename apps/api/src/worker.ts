@@ -1,13 +1,14 @@
 import 'reflect-metadata';
 import { Module } from '@nestjs/common';
 import { NestFactory } from '@nestjs/core';
+import { AnalysisWorkerModule } from './analyses/worker/analysis-worker.module';
 import { CoreModule, type ServerParts } from './core.module';
 import { HousekeepingModule } from './housekeeping/housekeeping.module';
 import { LOG, type Log } from './log';
 import { RewardsModule } from './rewards/rewards.module';
 
 /** The modules that take jobs, and those that follow the records which the jobs write. */
-@Module({ imports: [HousekeepingModule, RewardsModule] })
+@Module({ imports: [AnalysisWorkerModule, HousekeepingModule, RewardsModule] })
 class WorkerModule {}
 
 /** Migrates the database, then takes jobs. */

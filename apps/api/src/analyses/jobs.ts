@@ -13,16 +13,19 @@ export const MOST_TRIES = 4;
 const UNTIL_SETTLED = { retryLimit: 1_000_000, retryDelay: 1 };
 
 export const ANALYSIS_LIMIT_SEC = 120;
-export const MEDIA_LIMIT_SEC = 300;
+export const PLAYBACK_LIMIT_SEC = 600;
+
+/** Of each kind, in one worker. They take turns at the processor, and overlap waits on the AI. */
+export const JOBS_AT_ONCE = 3;
 
 export const ANALYZE = defineJob<RunKey>({
   name: 'analyze',
-  expireInSeconds: ANALYSIS_LIMIT_SEC + 10,
+  expireInSeconds: JOBS_AT_ONCE * ANALYSIS_LIMIT_SEC + 10,
   ...UNTIL_SETTLED,
 });
 
 export const FINISH_MEDIA = defineJob<RunKey>({
   name: 'finish-media',
-  expireInSeconds: MEDIA_LIMIT_SEC + 10,
+  expireInSeconds: JOBS_AT_ONCE * PLAYBACK_LIMIT_SEC + 10,
   ...UNTIL_SETTLED,
 });

@@ -1,0 +1,103 @@
+import { adviseLifter, VideoError, type MotionEngine } from '@midfoot/motion';
+import type { FormAnalysis, Measurement } from '@midfoot/shared';
+import { Inject, Injectable } from '@nestjs/common';
+import pLimit from 'p-limit';
+import { AI_CLIENT, AiError, type AiClient, type Picture } from '../../ai';
+import { ApiError, isSessionRefused } from '../../http/api-error';
+import type { JobContext } from '../../jobs/job-kind';
+import { LOG, type Log } from '../../log';
+import { MediaLibrary } from '../../media/media-library';
+import { ANALYSIS_LIMIT_SEC, MOST_TRIES, type Run } from '../jobs';
+import { failedWith, isPending, outcomeOf } from '../outcome';
+import { Runs } from './runs';
+import { OutOfTime, withinLimit } from './time-limit';
+
+export const MOTION_ENGINE = Symbol('MotionEngine');
+
+const TOO_SLOW = `The analysis took longer than ${ANALYSIS_LIMIT_SEC} seconds. Try again.`;
+const GIVEN_UP = 'The server could not finish this analysis. Try again.';
+
+interface Measured {
+  analysis: FormAnalysis;
+  measurement: Measurement;
+  keyFrames: Picture[];
+}
+
+/** What to tell the lifter, or nothing when the server is at fault and should try again itself. */
+function reasonFor(error: unknown): string | undefined {
+  if (error instanceof OutOfTime) return TOO_SLOW;
+  if (error instanceof AiError || error instanceof VideoError) return error.message;
+  if (!(error instanceof ApiError) || isSessionRefused(error)) return undefined;
+  return error.status === 404 ? 'The video has been deleted. Upload it again.' : error.message;
+}
+
+/** Takes an analysis from `queued` to `done` or `failed`. */
+@Injectable()
+export class Analyzer {
+  private readonly turns = pLimit(1);
+
+  constructor(
+    @Inject(Runs) private readonly runs: Runs,
+    @Inject(MediaLibrary) private readonly media: MediaLibrary,
+    @Inject(MOTION_ENGINE) private readonly engine: MotionEngine,
+    @Inject(AI_CLIENT) private readonly ai: AiClient,
+    @Inject(LOG) private readonly log: Log,
+  ) {}
+
+  async analyze(run: Run, { signal: shutdown, tries }: JobContext): Promise<void> {
+    if (tries > MOST_TRIES) return this.fail(run, GIVEN_UP);
+
+    const endTurn = await this.waitForTurn();
+    try {
+      await withinLimit(ANALYSIS_LIMIT_SEC, shutdown, async (signal) => {
+        const measured = await this.measure(run, signal);
+        endTurn();
+        if (measured) await this.review(run, measured, signal);
+      });
+    } catch (err) {
+      const reason = reasonFor(err);
+      if (!reason) throw err;
+      this.log.warn({ err }, 'An analysis failed');
+      await this.fail(run, reason);
+    } finally {
+      endTurn();
+    }
+  }
+
+  /** One clip takes every core to measure. Its time limit starts only with its turn. */
+  private waitForTurn(): Promise<() => void> {
+    return new Promise((begin) => this.turns(() => new Promise<void>((end) => begin(end))));
+  }
+
+  private async measure(run: Run, signal: AbortSignal): Promise<Measured | undefined> {
+    const claimed = await this.runs.update(run, isPending, { status: 'analyzing' });
+    if (!claimed) return undefined;
+
+    const { measurement, keyFrames, thumbnail, replay } = await this.media.lend(
+      run.userId,
+      claimed.videoPath,
+      (file) => this.engine.measure(file, claimed.liftType, signal),
+    );
+    const [thumbPath, replayPath] = await Promise.all([
+      this.media.storeBytes(run.userId, 'jpg', thumbnail),
+      this.media.storeBytes(run.userId, 'json', JSON.stringify(replay)),
+    ]);
+    // Stored before the AI is asked, so that a clip deleted meanwhile is never sent out.
+    const analysis = await this.runs.update(run, isPending, { thumbPath, replayPath });
+    return analysis && { analysis, measurement, keyFrames };
+  }
+
+  private async review(run: Run, measured: Measured, signal: AbortSignal): Promise<void> {
+    const { measurement, keyFrames } = measured;
+    const { liftType, loadKg, reps } = measured.analysis;
+    const lifter = await this.runs.lifter(run);
+    const advice = adviseLifter(measurement, { liftType, level: lifter.level, loadKg });
+    const lift = { liftType, loadKg, reps, measurement, ...advice };
+    const review = await this.ai.analyzeLift({ lifter, lift, keyFrames }, signal);
+    await this.runs.update(run, isPending, outcomeOf(measurement, advice, review));
+  }
+
+  private async fail(run: Run, reason: string): Promise<void> {
+    await this.runs.update(run, isPending, failedWith(reason));
+  }
+}
