@@ -1,7 +1,8 @@
 import {
+  assignWeekday,
   shiftDay,
   SINGLETON_ID,
-  WEEKDAY_NAMES,
+  WEEKDAYS,
   type Goal,
   type Plan,
   type RecordOf,
@@ -79,11 +80,10 @@ export function generateHistory({ years, seed, today }: HistoryOptions): History
       },
     ],
     plan: [plan],
-    scheduleDay: WEEKDAY_NAMES.map((name, index) => {
-      const weekday = index + 1;
+    scheduleDay: WEEKDAYS.map((weekday) => {
       const planned = PROGRAMME.find((day) => day.weekday === weekday);
-      const assignment = planned && { planId: plan.id, planDayLabel: planned.label };
-      return { ...record(name), weekday, rest: !planned, ...assignment };
+      const assignment = planned ? { planId: plan.id, planDayLabel: planned.label } : 'rest';
+      return { ...assignWeekday(weekday, assignment), updatedAt: createdAt };
     }),
     goal: goals,
     workout: days.flatMap(workoutsOn),

@@ -11,6 +11,9 @@ interface FigureProps {
   tone?: Tone;
 }
 
+/** Stands in for a figure that there is no data for. */
+export const NO_FIGURE = { value: '–' };
+
 const spoken = ({ label, value, unit }: FigureProps) => `${label}: ${value} ${unit ?? ''}`.trim();
 
 /** The one big figure of a screen. Its children say how it has changed. */

@@ -23,4 +23,5 @@ export * from './tag';
 export * from './text';
 export * from './toast';
 export * from './touchable';
+export * from './two-columns';
 export * from './use-width';

@@ -44,6 +44,7 @@ const useTones = themedStyles((palette) => ({
   soft: { color: palette.soft },
   faint: { color: palette.faint },
   onFill: { color: palette.onFill },
+  onShade: { color: palette.onShade },
   accent: { color: palette.accent },
   good: { color: palette.good },
   caution: { color: palette.caution },

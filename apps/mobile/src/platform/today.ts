@@ -15,3 +15,8 @@ function watchClock(listener: () => void) {
 
 /** The lifter's calendar day, which moves on at midnight while the app is open. */
 export const useToday = () => useSyncExternalStore(watchClock, today);
+
+const thisMinute = () => Math.floor(Date.now() / 60_000) * 60_000;
+
+/** The time in milliseconds, to the minute. */
+export const useMinute = () => useSyncExternalStore(watchClock, thisMinute);

@@ -2,7 +2,7 @@
 export type StateTone = 'accent' | 'good' | 'caution' | 'bad' | 'gold';
 
 /** Every colour that text and icons may take. */
-export type Tone = StateTone | 'ink' | 'soft' | 'faint' | 'onFill';
+export type Tone = StateTone | 'ink' | 'soft' | 'faint' | 'onFill' | 'onShade';
 
 export interface Palette extends Record<Tone, string> {
   scheme: 'dark' | 'light';
@@ -18,6 +18,8 @@ export interface Palette extends Record<Tone, string> {
   edge: string;
   scrim: string;
   tint: Record<StateTone, string>;
+  /** From a light training day to a heavy one. */
+  shades: readonly string[];
 }
 
 export const darkPalette: Palette = {
@@ -35,6 +37,8 @@ export const darkPalette: Palette = {
   soft: '#B8BEC5',
   faint: '#969CA3',
   onFill: '#12180A',
+  onShade: '#12180A',
+  shades: ['#7F9233', '#9AB23B', '#B6D243', '#D2F34B'],
   accent: '#D2F34B',
   good: '#63CC5A',
   caution: '#E8913C',
@@ -64,6 +68,8 @@ export const lightPalette: Palette = {
   soft: '#52525C',
   faint: '#666670',
   onFill: '#FFFFFF',
+  onShade: '#12180A',
+  shades: ['#E4F2BA', '#CDE67F', '#B2D648', '#94BD1C'],
   accent: '#4F6A08',
   good: '#2A6B1E',
   caution: '#9C4606',

@@ -9,7 +9,10 @@ export type BodyMetric = (typeof BODY_METRICS)[number];
 export const bodyQuantity = (metric: BodyMetric) => (metric === 'weight' ? weight : bodyLength);
 
 /** In kg or cm. */
-export const bodyValue = (entry: BodyEntry, metric: BodyMetric) =>
+export const bodyValue = (
+  entry: Pick<BodyEntry, 'weightKg' | 'measurements'>,
+  metric: BodyMetric,
+) =>
   metric === 'weight'
     ? entry.weightKg
     : entry.measurements.find((measurement) => measurement.site === metric)?.cm;

@@ -29,9 +29,13 @@ export function cardioTotals(entries: readonly Effort[]) {
   };
 }
 
-/** Kilometres in each week of the range. */
-export const weeklyDistance = (entries: readonly CardioEntry[], from: string, to: string) =>
-  weeklyTotals(entries, from, to, (entry) => entry.distanceKm ?? 0);
+/** The distance in each week of the range, in the lifter's unit. */
+export const weeklyDistance = (
+  entries: readonly CardioEntry[],
+  from: string,
+  to: string,
+  units: Units,
+) => weeklyTotals(entries, from, to, (entry) => distance.fromStored(entry.distanceKm ?? 0, units));
 
 /** A sprint would otherwise hold the best pace for good. */
 const SHORTEST_PACED_RUN_KM = 1;

@@ -89,7 +89,7 @@ describe('cardio figures', () => {
   ];
 
   it('total by weeks from Monday, with the empty ones', () => {
-    expect(weeklyDistance(log, '2024-03-04', '2024-03-20')).toEqual([
+    expect(weeklyDistance(log, '2024-03-04', '2024-03-20', 'kg')).toEqual([
       { date: '2024-03-04', value: 17 },
       { date: '2024-03-11', value: 0 },
       { date: '2024-03-18', value: 0.2 },

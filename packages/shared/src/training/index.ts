@@ -11,6 +11,7 @@ export * from './rewards';
 export * from './series';
 export * from './sets';
 export * from './streaks';
+export * from './suggested-workout';
 export * from './suggestions';
 export * from './weight-near';
 export * from './workouts';

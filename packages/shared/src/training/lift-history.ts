@@ -10,6 +10,8 @@ export interface LiftSession {
   weightKg: number;
   reps: number;
   est1RM: number;
+  /** It was a PR on its day. */
+  isRecord: boolean;
 }
 
 export interface LiftHistory {
@@ -34,8 +36,9 @@ export function liftHistories(
       const lift = liftOf(name, custom);
       if (lift.loadKind !== 'weighted') continue;
 
-      const session = { workoutId: id, date, weightKg, reps, est1RM };
       let history = histories.get(lift.key);
+      const isRecord = beatsBest(est1RM, history?.best.est1RM ?? 0);
+      const session = { workoutId: id, date, weightKg, reps, est1RM, isRecord };
       if (!history) {
         history = { key: lift.key, name: lift.name, sessions: [], best: session };
         histories.set(lift.key, history);
@@ -44,7 +47,7 @@ export function liftHistories(
       if (last?.workoutId !== id) history.sessions.push(session);
       else if (beatsBest(est1RM, last.est1RM)) history.sessions.splice(-1, 1, session);
 
-      if (beatsBest(est1RM, history.best.est1RM)) history.best = session;
+      if (isRecord) history.best = session;
       if (beatsBest(singleKg, history.heaviestSingle?.weightKg ?? 0)) {
         history.heaviestSingle = { weightKg: singleKg, date };
       }

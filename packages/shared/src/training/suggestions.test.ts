@@ -1,7 +1,8 @@
 import { describe, expect, it } from 'vitest';
+import { findExercise } from '../catalogue';
 import { MUSCLE_GROUPS } from '../contracts';
 import { shiftDay } from '../dates';
-import { describeSuggestion, muscleWeek, suggestDays } from '.';
+import { describeSuggestion, muscleWeek, suggestDays, workoutForGroups } from '.';
 import { set, times, workout } from './test-logs';
 
 const THURSDAY = '2024-03-14';
@@ -61,6 +62,10 @@ describe('muscle volume', () => {
 describe('suggestions', () => {
   const suggest = (workouts, more?) =>
     suggestDays({ workouts, today: THURSDAY, nowMs: Date.parse(`${THURSDAY}T10:00Z`), ...more });
+  const legDay = {
+    rest: false,
+    day: { label: 'Lower', exercises: [{ name: 'Squat', sets: 5, reps: '5' }] },
+  };
   const benchDays = (...days) => days.map((day) => ago(day, { 'Bench Press': times(2) }));
 
   it('list every group for a new lifter', () => {
@@ -81,11 +86,19 @@ describe('suggestions', () => {
   });
 
   it('are rest after three training days, whatever is neglected or scheduled', () => {
-    const legDay = { label: 'Legs', exercises: [] };
-    const [today, tomorrow] = suggest(benchDays(1, 2, 3), { scheduledOn: () => legDay });
+    const [today, tomorrow] = suggest(benchDays(1, 2, 3), { schedule: Array(7).fill(legDay) });
     expect(today).toMatchObject({ rest: true, groups: [], scheduled: legDay });
     expect(describeSuggestion(today).title).toBe('Rest day');
     expect(tomorrow.rest).toBe(false);
+  });
+
+  it('list the due groups beside the scheduled day', () => {
+    const upper = { 'Bench Press': times(4), 'Chin-Up': times(4), Dip: times(4), Crunch: times(4) };
+    const [today] = suggest([ago(3, upper)], { schedule: Array(7).fill(legDay) });
+    expect(describeSuggestion(today)).toMatchObject({
+      title: 'Lower',
+      also: { title: 'Due: shoulders and legs' },
+    });
   });
 
   it('take no workout without a counted set as a training day', () => {
@@ -104,9 +117,32 @@ describe('suggestions', () => {
   });
 
   it('expect the schedule to be followed in the week ahead', () => {
-    const legDay = { label: 'Legs', exercises: [{ name: 'Squat', sets: 5, reps: '5' }] };
-    const week = suggest([], { scheduledOn: (date) => (date === '2024-03-15' ? legDay : 'rest') });
+    const week = suggest([], { schedule: Array(7).fill({ rest: true }).with(4, legDay) });
     const legsDue = week.filter((day) => day.groups.includes('legs')).map((day) => day.date);
     expect(legsDue).toEqual([THURSDAY, '2024-03-15']);
+  });
+});
+
+describe('a workout for the due groups', () => {
+  it.each(['beginner', 'advanced'])(
+    'has a catalogue staple for each group of a new %s',
+    (level) => {
+      const { label, exercises } = workoutForGroups(MUSCLE_GROUPS, { level, workouts: [] });
+      expect(label).toBe('Full body');
+      expect(exercises.flatMap(({ name }) => findExercise(name).muscleGroups).sort()).toEqual(
+        MUSCLE_GROUPS.toSorted(),
+      );
+    },
+  );
+
+  it('prefers what the lifter last led with, unless that works another group too', () => {
+    const workouts = [
+      ago(20, { Squat: times(3) }),
+      ago(9, { Deadlift: times(3), 'hack squat': times(3, set(80, 8)), 'Leg Curl': times(3) }),
+    ];
+    expect(workoutForGroups(['legs'], { level: 'beginner', workouts })).toEqual({
+      label: 'Legs',
+      exercises: [{ name: 'Hack Squat', sets: 4, reps: '8' }],
+    });
   });
 });

@@ -1,5 +1,6 @@
-import { MUSCLE_GROUPS, type MuscleGroup, type PlanDay, type Workout } from '../contracts';
-import { shiftDay } from '../dates';
+import { MUSCLE_GROUPS, type MuscleGroup, type Workout } from '../contracts';
+import { shiftDay, weekdayOf } from '../dates';
+import type { Scheduled } from '../planning';
 import { capitalize, listOf } from '../units';
 import { liftOf, type CustomExercises } from './lifts';
 import { BALANCED_SETS, muscleStatus, muscleVolume } from './muscles';
@@ -19,7 +20,7 @@ export interface DaySuggestion {
   /** Neglected and rested for 48 hours, the fewest sets first. None on a rest day. */
   groups: MuscleGroup[];
   /** What the weekly schedule has for the day. */
-  scheduled?: PlanDay | 'rest';
+  scheduled?: Scheduled;
   /** The day already has a workout with a counted set. */
   trained: boolean;
 }
@@ -29,7 +30,8 @@ export interface SuggestionInput {
   today: string;
   nowMs: number;
   custom?: CustomExercises;
-  scheduledOn?: (date: string) => DaySuggestion['scheduled'];
+  /** Monday to Sunday. */
+  schedule?: readonly (Scheduled | undefined)[];
 }
 
 /** A workout, logged or expected. */
@@ -58,9 +60,9 @@ function dueGroups(sessions: readonly Session[], date: string, atMs: number): Mu
 
 /** What a lifter who follows the day's suggestion would train, or `null` for nothing. */
 function expectedVolume(day: DaySuggestion, custom?: CustomExercises): Session['volume'] | null {
-  if (day.trained || day.rest || day.scheduled === 'rest') return null;
+  if (day.trained || day.rest || day.scheduled?.rest) return null;
   if (day.scheduled) {
-    return day.scheduled.exercises.flatMap(({ name, sets }) =>
+    return day.scheduled.day.exercises.flatMap(({ name, sets }) =>
       (liftOf(name, custom).muscleGroups ?? []).map((group) => ({ group, sets })),
     );
   }
@@ -70,7 +72,7 @@ function expectedVolume(day: DaySuggestion, custom?: CustomExercises): Session['
 
 /** Suggestions for today and the days after it. Each later day assumes the earlier are followed. */
 export function suggestDays(
-  { workouts, today, nowMs, custom, scheduledOn }: SuggestionInput,
+  { workouts, today, nowMs, custom, schedule }: SuggestionInput,
   daysAhead = 7,
 ): [today: DaySuggestion, ...ahead: DaySuggestion[]] {
   const sessions: Session[] = datedWithin(workouts, shiftDay(today, -6), shiftDay(today, daysAhead))
@@ -90,7 +92,7 @@ export function suggestDays(
       date,
       rest,
       groups: rest ? [] : dueGroups(sessions, date, atMs),
-      scheduled: scheduledOn?.(date),
+      scheduled: schedule?.[weekdayOf(date) - 1],
       trained: isTrainingDay(date),
     };
     const volume = expectedVolume(day, custom);
@@ -100,16 +102,34 @@ export function suggestDays(
   return [suggest(0), ...Array.from({ length: daysAhead }, (_, index) => suggest(index + 1))];
 }
 
-/** A suggestion in words. */
-export function describeSuggestion({ rest, groups }: DaySuggestion) {
+interface Words {
+  title: string;
+  reason: string;
+}
+
+/** A suggestion in words. Where the rules and the schedule both speak, `also` has the other. */
+export function describeSuggestion({
+  rest,
+  groups,
+  scheduled,
+}: DaySuggestion): Words & { also?: Words } {
   if (rest) {
-    return { title: 'Rest day', reason: 'It follows three training days in a row.' };
+    const also = scheduled?.day && {
+      title: `Scheduled: ${scheduled.day.label}`,
+      reason: 'It can wait a day.',
+    };
+    return { title: 'Rest day', reason: 'After three training days in a row.', also };
   }
-  if (!groups.length) {
-    return { title: 'Your choice', reason: 'Every muscle group is on track or still recovering.' };
+  const whyDue = `Under ${BALANCED_SETS.least} sets in 7 days, and none in the last ${RECOVERY_HOURS} hours.`;
+  if (scheduled) {
+    const also = groups[0] && { title: `Due: ${listOf(groups)}`, reason: whyDue };
+    return {
+      title: scheduled.day?.label ?? 'Rest day',
+      reason: 'From your weekly schedule.',
+      also,
+    };
   }
-  return {
-    title: capitalize(listOf(groups)),
-    reason: `Under ${BALANCED_SETS.least} sets in 7 days, and none in the last ${RECOVERY_HOURS} hours.`,
-  };
+  return groups.length
+    ? { title: capitalize(listOf(groups)), reason: whyDue }
+    : { title: 'Your choice', reason: 'Every muscle group is on track or still recovering.' };
 }

@@ -103,3 +103,9 @@ export function workoutTotals(
   }
   return totals;
 }
+
+/** The same over many workouts, with the number of them that have a counted set. */
+export const trainingTotals = (workouts: readonly Workout[], custom?: CustomExercises) => ({
+  workouts: workouts.filter(hasCountedSet).length,
+  ...workoutTotals({ exercises: workouts.flatMap((workout) => workout.exercises) }, custom),
+});

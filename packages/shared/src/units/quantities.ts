@@ -14,8 +14,8 @@ export interface Quantity {
   format(stored: number, units: Units, decimals?: number): string;
   /** The same with number and unit apart, for a big figure. */
   figure(stored: number, units: Units, decimals?: number): { value: string; unit: string };
-  /** A difference, with its sign: "+2.5 kg". */
-  formatChange(stored: number, units: Units): string;
+  /** A difference as such a figure, with its sign. */
+  change(stored: number, units: Units, decimals?: number): { value: string; unit: string };
 }
 
 function quantity(
@@ -40,7 +40,10 @@ function quantity(
       value: formatNumber(shown(stored, units, decimals), 3),
       unit: names[units],
     }),
-    formatChange: (stored, units) => `${formatChange(fromStored(stored, units))} ${names[units]}`,
+    change: (stored, units, decimals) => ({
+      value: formatChange(fromStored(stored, units), decimals),
+      unit: names[units],
+    }),
   };
 }
 

@@ -1,58 +1,69 @@
-import { formatDay, type DatedValue } from '@midfoot/shared';
+import { formatDay, formatNumber, mondayOf, shiftDay, type DatedValue } from '@midfoot/shared';
+import { useState } from 'react';
 import { Rect } from 'react-native-svg';
 import { usePalette } from '@/theme';
+import { Stat } from '../figures';
+import { Column } from '../layout';
 import { useWidth } from '../use-width';
 import { ChartFrame } from './chart-frame';
 import { nearestTo, PLOT, valueScale } from './geometry';
 
+const WEEKS = 12;
+const WEEKS_PER_LABEL = 3;
+const NEAR_WEEKS = ['this week', 'last week'];
+
+export const firstChartedMonday = (today: string) => shiftDay(mondayOf(today), -7 * (WEEKS - 1));
+
 interface WeekChartProps {
   label: string;
-  /** A total for each week, dated by its Monday. */
+  /** A total in `unit` for each week up to this one, dated by its Monday. */
   weeks: readonly DatedValue[];
-  /** The Monday of the week that is lit. */
-  selected: string;
-  onSelect: (monday: string) => void;
-  /** From a stored value to the axis's unit. */
-  toAxis: (value: number) => number;
-  describe: (value: number) => string;
+  unit?: string;
+  decimals?: number;
 }
 
-const WEEKS_PER_LABEL = 3;
-
-export function WeekChart({ label, weeks, selected, onSelect, toAxis, describe }: WeekChartProps) {
+/** Weekly totals as bars. The figure above them is the touched week's, or else this week's. */
+export function WeekChart({ label, weeks, unit = '', decimals = 0 }: WeekChartProps) {
   const palette = usePalette();
   const [width, onLayout] = useWidth();
+  const [litWeeksAgo, setLitWeeksAgo] = useState(0);
 
-  const y = valueScale([0, ...weeks.map(({ value }) => toAxis(value))]);
+  const y = valueScale([0, ...weeks.map(({ value }) => value)]);
   const step = (width - PLOT.left) / weeks.length;
   const barWidth = Math.min(step * 0.72, 32);
   const bars = weeks.map(({ date, value }, index) => ({
-    date,
+    weeksAgo: weeks.length - 1 - index,
     label: formatDay(date, 'd MMM'),
-    spoken: describe(value),
+    total: formatNumber(value, decimals),
     x: PLOT.left + step * (index + 0.5),
     // A week off keeps a sliver, so that it can be seen to be lit.
-    height: Math.max(2, PLOT.bottom - y(toAxis(value))),
+    height: Math.max(2, PLOT.bottom - y(value)),
   }));
+  const lit = bars.find(({ weeksAgo }) => weeksAgo === litWeeksAgo);
+  if (!lit) return null;
 
+  const litName = NEAR_WEEKS[litWeeksAgo] ?? `in the week of ${lit.label}`;
   return (
-    <ChartFrame
-      summary={`${label}: ${bars.map((bar) => `${bar.label}, ${bar.spoken}`).join('; ')}`}
-      dateTicks={bars.filter((_, index) => index % WEEKS_PER_LABEL === 1)}
-      onTouch={(x) => onSelect(nearestTo(x, bars).date)}
-      {...{ width, y, onLayout }}
-    >
-      {bars.map(({ date, x, height }) => (
-        <Rect
-          key={date}
-          x={x - barWidth / 2}
-          y={PLOT.bottom - height}
-          width={barWidth}
-          height={height}
-          rx={Math.min(4, height / 2)}
-          fill={date === selected ? palette.accent : palette.edge}
-        />
-      ))}
-    </ChartFrame>
+    <Column>
+      <Stat label={`${label} ${litName}`} value={lit.total} unit={unit} />
+      <ChartFrame
+        summary={`${label} by week: ${bars.map((bar) => `${bar.label}, ${bar.total} ${unit}`).join('; ')}`}
+        dateTicks={bars.filter((_, index) => index % WEEKS_PER_LABEL === 1)}
+        onTouch={(x) => setLitWeeksAgo(nearestTo(x, bars).weeksAgo)}
+        {...{ width, y, onLayout }}
+      >
+        {bars.map(({ weeksAgo, x, height }) => (
+          <Rect
+            key={weeksAgo}
+            x={x - barWidth / 2}
+            y={PLOT.bottom - height}
+            width={barWidth}
+            height={height}
+            rx={Math.min(4, height / 2)}
+            fill={weeksAgo === litWeeksAgo ? palette.accent : palette.edge}
+          />
+        ))}
+      </ChartFrame>
+    </Column>
   );
 }

@@ -1,10 +1,14 @@
 import { router } from 'expo-router';
-import { IconButton, Screen, Text } from '@/components';
+import { Column, IconButton, Inline, Row, Rows, Screen, TwoColumns } from '@/components';
+import { GoalChecklist } from '@/features/goals/goal-checklist';
 import { SyncIndicator } from '@/features/settings/sync-indicator';
-import { useProfile } from '@/sync';
+import { FirstSteps } from './first-steps';
+import { FormScoreTile, PointsTile } from './tiles';
+import { TodaySummary } from './today-summary';
+import { WeekCard } from './week-card';
+import { WeeklyTraining } from './weekly-training';
 
 export function HomeScreen() {
-  const profile = useProfile();
   return (
     <Screen
       tab
@@ -21,7 +25,31 @@ export function HomeScreen() {
         </>
       }
     >
-      <Text tone="soft">Welcome, {profile?.displayName}.</Text>
+      <TwoColumns>
+        <>
+          <TodaySummary />
+          <Column>
+            <Inline gap="md" align="stretch">
+              <PointsTile />
+              <FormScoreTile />
+            </Inline>
+            <WeekCard />
+            <WeeklyTraining />
+          </Column>
+        </>
+        <>
+          <FirstSteps />
+          <GoalChecklist most={3} />
+          <Rows>
+            <Row
+              icon="book-outline"
+              title="Report"
+              detail="Your training as a book to print"
+              onPress={() => router.navigate('/report')}
+            />
+          </Rows>
+        </>
+      </TwoColumns>
     </Screen>
   );
 }

@@ -1,5 +1,6 @@
 import { Stack } from 'expo-router';
 import { View } from 'react-native';
+import { BadgeAnnouncer } from '@/features/rewards/badge-announcer';
 import { useReducedMotion } from '@/platform/reduced-motion';
 import { themedStyles, useFits } from '@/theme';
 import { SideRail } from './side-rail';
@@ -15,6 +16,7 @@ export function SignedInLayout() {
       <View role="main" style={styles.main}>
         <Stack screenOptions={{ headerShown: false, animation }} />
         <StorageAlert />
+        <BadgeAnnouncer />
       </View>
     </View>
   );

@@ -1,0 +1,1 @@
+export { BodyEntryScreen as default } from '@/features/body/body-entry-screen';

@@ -1,0 +1,1 @@
+export { AllLiftsScreen as default } from '@/features/strength/all-lifts-screen';

@@ -1,0 +1,29 @@
+import { workoutForGroups, type DaySuggestion } from '@midfoot/shared';
+import { Button } from '@/components';
+import { showOpenWorkout, startWorkout, useHasOpenWorkout } from '@/features/workout/open-workout';
+import { useProfile, useRecords } from '@/sync';
+
+/** The scheduled plan day, or else a workout for the groups that are due. */
+export function useSuggestedWorkout({ scheduled, groups }: DaySuggestion) {
+  const level = useProfile()?.level ?? 'beginner';
+  const workouts = useRecords('workout');
+  const custom = useRecords('customExercise');
+  if (scheduled?.day) return scheduled.day;
+  return groups.length ? workoutForGroups(groups, { level, workouts, custom }) : undefined;
+}
+
+export function StartTodayButton({ suggestion }: { suggestion: DaySuggestion }) {
+  const planDay = useSuggestedWorkout(suggestion);
+  if (useHasOpenWorkout()) {
+    return <Button icon="play" label="Resume workout" onPress={showOpenWorkout} />;
+  }
+  if (suggestion.trained) {
+    return <Button kind="secondary" label="Start another workout" onPress={() => startWorkout()} />;
+  }
+  const start = () => startWorkout({ planDay });
+  return suggestion.rest || suggestion.scheduled?.rest ? (
+    <Button kind="secondary" label="Train anyway" onPress={start} />
+  ) : (
+    <Button icon="play" label="Start workout" onPress={start} />
+  );
+}

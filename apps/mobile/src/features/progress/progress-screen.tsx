@@ -1,0 +1,50 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { IconButton, Screen, Scroll, Segmented } from '@/components';
+import { BodyView } from '@/features/body/body-view';
+import { GoalChecklist } from '@/features/goals/goal-checklist';
+import { MusclesView } from '@/features/muscles/muscles-view';
+import { StrengthSummary } from '@/features/strength/strength-summary';
+import { FormScoreTrend } from './form-score-trend';
+import { RunningSummary } from './running-summary';
+
+function RecordsView() {
+  return (
+    <Scroll>
+      <StrengthSummary />
+      <GoalChecklist most={8} />
+      <FormScoreTrend />
+      <RunningSummary />
+    </Scroll>
+  );
+}
+
+const VIEWS = [
+  { value: 'body', label: 'Body', View: BodyView },
+  { value: 'prs', label: 'PRs', View: RecordsView },
+  { value: 'muscles', label: 'Muscles', View: MusclesView },
+] as const;
+
+export function ProgressScreen() {
+  const params = useLocalSearchParams<{ view?: string }>();
+  const { value, View } = VIEWS.find((view) => view.value === params.view) ?? VIEWS[0];
+  return (
+    <Screen
+      tab
+      title="Progress"
+      scroll={false}
+      actions={
+        <IconButton icon="book-outline" label="Report" onPress={() => router.navigate('/report')} />
+      }
+      pinned={
+        <Segmented
+          label="Progress views"
+          options={VIEWS}
+          value={value}
+          onChange={(view) => router.setParams({ view })}
+        />
+      }
+    >
+      <View />
+    </Screen>
+  );
+}

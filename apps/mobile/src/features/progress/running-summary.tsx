@@ -1,0 +1,67 @@
+import {
+  describeDay,
+  distance,
+  formatPace,
+  runningBests,
+  weeklyDistance,
+  type CardioEntry,
+} from '@midfoot/shared';
+import { router } from 'expo-router';
+import { Row, Rows, Section, Text } from '@/components';
+import { firstChartedMonday, WeekChart } from '@/components/charts';
+import { useToday } from '@/platform/today';
+import { useProfile, useRecords, useUnits } from '@/sync';
+
+function RunningFigures({ runs }: { runs: readonly CardioEntry[] }) {
+  const units = useUnits();
+  const today = useToday();
+  const weeks = weeklyDistance(runs, firstChartedMonday(today), today, units);
+  const { longest, fastest } = runningBests(runs);
+  const describe = (km = 0) => distance.format(km, units);
+
+  const best = (title: string, run: CardioEntry, figure: string | null, other: string | null) => (
+    <Row
+      title={title}
+      detail={[other, describeDay(run.date, today)].filter(Boolean).join(' · ')}
+      value={<Text kind="strong">{figure}</Text>}
+      onPress={() => router.push(`/cardio/${run.id}`)}
+    />
+  );
+
+  return (
+    <>
+      <WeekChart label="Distance" weeks={weeks} unit={distance.unit(units)} decimals={2} />
+      <Rows>
+        {longest &&
+          best('Longest run', longest, describe(longest.distanceKm), formatPace(longest, units))}
+        {fastest &&
+          best('Best pace', fastest, formatPace(fastest, units), describe(fastest.distanceKm))}
+      </Rows>
+    </>
+  );
+}
+
+/** Shown to those who have logged a run, or who said that they run. */
+export function RunningSummary() {
+  const runs = useRecords('cardioEntry').filter(
+    (entry) => entry.type === 'run' && entry.distanceKm,
+  );
+  const isRunner = useProfile()?.disciplines.some((name) => /^run/i.test(name));
+  if (!runs.length && !isRunner) return null;
+  return (
+    <Section title="Running">
+      {runs.length ? (
+        <RunningFigures runs={runs} />
+      ) : (
+        <Rows>
+          <Row
+            icon="walk-outline"
+            title="No runs yet"
+            detail="Log one to see your weekly distance and best pace."
+            onPress={() => router.push('/cardio/new')}
+          />
+        </Rows>
+      )}
+    </Section>
+  );
+}

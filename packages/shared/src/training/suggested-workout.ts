@@ -1,0 +1,49 @@
+import type { Level, MuscleGroup, PlanDay, Workout } from '../contracts';
+import { capitalize, listOf } from '../units';
+import { liftOf, muscleGroupsOf, type CustomExercises } from './lifts';
+import { BALANCED_SETS } from './muscles';
+import { isCountedSet } from './sets';
+import { inTrainingOrder } from './workouts';
+
+const STAPLES: Record<MuscleGroup, [beginner: string, experienced: string]> = {
+  legs: ['Goblet Squat', 'Squat'],
+  chest: ['Dumbbell Bench Press', 'Bench Press'],
+  back: ['Dumbbell Row', 'Barbell Row'],
+  shoulders: ['Dumbbell Shoulder Press', 'Overhead Press'],
+  biceps: ['Dumbbell Curl', 'Barbell Curl'],
+  triceps: ['Dumbbell Triceps Extension', 'Triceps Pushdown'],
+  core: ['Crunch', 'Hanging Leg Raise'],
+};
+const LARGEST_FIRST = Object.keys(STAPLES) as MuscleGroup[];
+
+const MOST_GROUPS_NAMED = 3;
+const WORKOUTS_RECALLED = 30;
+
+interface Lifter {
+  level: Level;
+  workouts: readonly Workout[];
+  custom?: CustomExercises;
+}
+
+/** One exercise for each group: the one that the lifter last led with for it, or else a staple. */
+export function workoutForGroups(groups: readonly MuscleGroup[], lifter: Lifter): PlanDay {
+  const { level, workouts, custom } = lifter;
+  const recent = [...workouts]
+    .sort((a, b) => inTrainingOrder(b, a))
+    .slice(0, WORKOUTS_RECALLED)
+    .flatMap((workout) => workout.exercises)
+    .map((exercise) => ({ ...exercise, reps: exercise.sets.filter(isCountedSet).at(-1)?.reps }));
+  const ordered = LARGEST_FIRST.filter((group) => groups.includes(group));
+  const isBroad = ordered.length > MOST_GROUPS_NAMED;
+
+  const exercises = ordered.map((group) => {
+    const own = recent.find((one) => one.reps && muscleGroupsOf(one, custom).join() === group);
+    return {
+      name: own ? liftOf(own.name, custom).name : STAPLES[group][level === 'beginner' ? 0 : 1],
+      sets: isBroad ? BALANCED_SETS.least / 2 : BALANCED_SETS.least,
+      reps: String(own?.reps ?? 10),
+    };
+  });
+  const broadLabel = groups.includes('legs') ? 'Full body' : 'Upper body';
+  return { label: isBroad ? broadLabel : capitalize(listOf(groups)), exercises };
+}
