@@ -2,6 +2,7 @@
 import { runProcess } from '@midfoot/api';
 import getPort, { portNumbers } from 'get-port';
 import { renderUnicodeCompact } from 'uqr';
+import { DEMO_LOGIN, seedDemo } from './demo/seed';
 import { startDevServer } from './server/dev-server';
 import { startExpo } from './server/expo';
 import { lanAddresses } from './server/lan';
@@ -11,6 +12,7 @@ const LOOPBACK = ['localhost', '127.0.0.1'];
 
 function printAddresses(port: number, lanAddress?: string): void {
   console.log(`\nMidfoot is running.\n\n  In a browser:  http://localhost:${port}`);
+  console.log(`  Demo login:    ${DEMO_LOGIN.email}, password ${DEMO_LOGIN.password}`);
   if (lanAddress) {
     const link = `exp://${lanAddress}:${port}`;
     console.log(`  On a phone:    ${link}, in Expo Go on this network\n`);
@@ -31,6 +33,10 @@ await runProcess(async () => {
     PORT: `${await freePortFrom(3000)}`,
     CORS_ORIGINS: [...LOOPBACK, ...addresses].map((name) => `http://${name}:${port}`).join(),
   });
+  // Not awaited, so that it never holds start-up back. A real provider is not billed for it.
+  seedDemo(server.url, { formChecks: !process.env.AI_PROVIDER }).catch((error: Error) =>
+    console.warn(`The demo account could not be filled: ${error.message}`),
+  );
   const expo = await startExpo({ port, apiPort: server.port, lanAddress });
   printAddresses(port, lanAddress);
   return { close: async () => void (await Promise.all([expo.close(), server.close()])) };
