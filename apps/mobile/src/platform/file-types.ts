@@ -26,3 +26,11 @@ export interface SharedFile {
   name: string;
   mimeType: string;
 }
+
+export interface PickedFile {
+  name: string;
+  bytes: number;
+  readText(): Promise<string>;
+  /** Lets go of the picker's copy. */
+  release(): void;
+}

@@ -57,10 +57,7 @@ function notLogged<Entry extends { id: string; date: string }>(
 }
 
 /** Leaves out what the log has: under the same id, or with the same figures at the same time. */
-export const withoutAlreadyLogged = (
-  file: Logs,
-  logged: { [Kind in keyof Logs]: Readonly<Logs[Kind]> },
-): Logs => ({
+export const withoutAlreadyLogged = (file: Logs, logged: Logs): Logs => ({
   workouts: notLogged(file.workouts, logged.workouts, sameWorkout),
   cardio: notLogged(file.cardio, logged.cardio, sameCardio),
   body: notLogged(file.body, logged.body, sameBody),

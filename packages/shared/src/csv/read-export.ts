@@ -92,9 +92,19 @@ export async function readExport(
     await onProgress?.(SPLITTING_SHARE + share * (1 - SPLITTING_SHARE));
   }
 
-  const { workouts = [], cardio = [], body = [] } = reader.finish();
-  for (const log of [workouts, cardio, body])
-    log.sort((a, b) => chronologically(a.updatedAt, b.updatedAt));
-  const { questions } = conventions;
-  return { source: layout.source, workouts, cardio, body, skipped, unlikely, shortened, questions };
+  const { workouts, cardio, body } = reader.finish();
+  return {
+    source: layout.source,
+    workouts: inTimeOrder(workouts),
+    cardio: inTimeOrder(cardio),
+    body: inTimeOrder(body),
+    skipped,
+    unlikely,
+    shortened,
+    questions: conventions.questions,
+  };
 }
+
+/** Until it is saved, an entry is stamped with the time at which it was logged. */
+const inTimeOrder = <Entry extends { updatedAt: string }>(entries: readonly Entry[] = []) =>
+  [...entries].sort((a, b) => chronologically(a.updatedAt, b.updatedAt));

@@ -25,9 +25,9 @@ export interface RowRemark {
 }
 
 export interface Logs {
-  workouts: Workout[];
-  cardio: CardioEntry[];
-  body: BodyEntry[];
+  workouts: readonly Workout[];
+  cardio: readonly CardioEntry[];
+  body: readonly BodyEntry[];
 }
 
 export interface ExportReading extends Logs {

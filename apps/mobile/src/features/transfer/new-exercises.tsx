@@ -1,0 +1,56 @@
+import { capitalize, countOf, listOf, LOAD_KINDS, MUSCLE_GROUPS } from '@midfoot/shared';
+import type { NewExercise } from '@midfoot/shared/csv';
+import { useState } from 'react';
+import { Button, Chips, MultiChips, Row, Section, Sheet, Text } from '@/components';
+import { ShortList } from './short-list';
+
+const GROUP_OPTIONS = MUSCLE_GROUPS.map((value) => ({ value, label: capitalize(value) }));
+const LOAD_OPTIONS = LOAD_KINDS.map((value) => ({ value, label: capitalize(value) }));
+
+interface NewExercisesProps {
+  exercises: { exercise: NewExercise; setCount: number }[];
+  onEdit: (exercise: NewExercise) => void;
+}
+
+export function NewExercises({ exercises, onEdit }: NewExercisesProps) {
+  const [openName, setOpenName] = useState<string>();
+  const open = exercises.find(({ exercise }) => exercise.name === openName)?.exercise;
+  const close = () => setOpenName(undefined);
+  if (!exercises.length) return null;
+
+  return (
+    <Section title={countOf(exercises.length, 'new exercise')}>
+      <Text kind="small" tone="faint">
+        These become your own exercises. Tap one to set what it trains.
+      </Text>
+      <ShortList
+        items={exercises}
+        renderRow={({ exercise: { name, muscleGroups }, setCount }) => (
+          <Row
+            key={name}
+            title={name}
+            detail={`${capitalize(listOf(muscleGroups)) || 'No muscle group yet'} · ${countOf(setCount, 'set')}`}
+            onPress={() => setOpenName(name)}
+          />
+        )}
+      />
+      {open && (
+        <Sheet title={open.name} onClose={close}>
+          <MultiChips
+            label="Muscle groups"
+            options={GROUP_OPTIONS}
+            value={open.muscleGroups}
+            onChange={(muscleGroups) => onEdit({ ...open, muscleGroups })}
+          />
+          <Chips
+            label="Kind of set"
+            options={LOAD_OPTIONS}
+            value={open.loadKind}
+            onChange={(loadKind) => onEdit({ ...open, loadKind })}
+          />
+          <Button label="Done" onPress={close} />
+        </Sheet>
+      )}
+    </Section>
+  );
+}

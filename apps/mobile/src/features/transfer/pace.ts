@@ -1,0 +1,12 @@
+const LONGEST_STRETCH_MS = 25;
+
+/** For long work to await often: now and then it reports the share done and lets the screen draw. */
+export function pace(onProgress: (share: number) => void): (share: number) => Promise<void> {
+  let resumedAt = -Infinity;
+  return async (share) => {
+    if (performance.now() - resumedAt < LONGEST_STRETCH_MS) return;
+    onProgress(share);
+    await new Promise((resume) => setTimeout(resume));
+    resumedAt = performance.now();
+  };
+}
