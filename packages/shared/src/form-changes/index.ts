@@ -1,1 +1,2 @@
+export * from './analysis-facts';
 export * from './compare-measurements';
