@@ -1,14 +1,6 @@
 import { mentionsPain, REFERRAL, type ChatBrief } from '@midfoot/api/ai';
-import { countOf, listOf, type MeasuredCheck } from '@midfoot/shared';
-import {
-  describeChange,
-  faultsOf,
-  paragraph,
-  repsNamed,
-  sentence,
-  signed,
-  titlesOf,
-} from './wording';
+import { countOf, faultsOf, listOf, type MeasuredCheck } from '@midfoot/shared';
+import { describeChange, paragraph, repsNamed, sentence, signed, titlesOf } from './wording';
 
 type Answer = (brief: ChatBrief) => string;
 

@@ -1,6 +1,6 @@
 import type { LiftBrief, LiftReview, MeasuredLift } from '@midfoot/api/ai';
-import { countOf } from '@midfoot/shared';
-import { faultsOf, paragraph, sentence, signed, titlesOf } from './wording';
+import { countOf, faultsOf } from '@midfoot/shared';
+import { paragraph, sentence, signed, titlesOf } from './wording';
 
 const FIXED_ESTIMATE = 68;
 

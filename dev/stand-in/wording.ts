@@ -1,13 +1,11 @@
-import { listOf, type CheckTrend, type Measurement, type MeasurementChange } from '@midfoot/shared';
+import { listOf, type CheckTrend, type MeasurementChange } from '@midfoot/shared';
 
 type Sentence = string | false | null | undefined;
 
 export const paragraph = (...sentences: Sentence[]) => sentences.filter(Boolean).join(' ');
 
 export const signed = (...paragraphs: Sentence[]) =>
-  [...paragraphs, '(Written by the stand-in coach, not by an AI model.)']
-    .filter(Boolean)
-    .join('\n\n');
+  [...paragraphs, '(From the stand-in coach, not an AI.)'].filter(Boolean).join('\n\n');
 
 export const sentence = (text: string) => (/[.!?]$/.test(text) ? text : `${text}.`);
 
@@ -16,10 +14,6 @@ export const titlesOf = (checks: { title: string }[]) =>
 
 export const repsNamed = (reps: number[]) =>
   `${reps.length === 1 ? 'rep' : 'reps'} ${listOf(reps.map(String))}`;
-
-/** The costliest first. */
-export const faultsOf = ({ checks }: Measurement) =>
-  checks.filter((check) => check.pointsLost > 0).sort((a, b) => b.pointsLost - a.pointsLost);
 
 const TRENDS: [CheckTrend, string][] = [
   ['improved', 'Improved'],

@@ -30,9 +30,6 @@ export const NO_OUTCOME = {
   gear: [],
 } satisfies Partial<FormAnalysis>;
 
-export const isPending = ({ status }: FormAnalysis) =>
-  status === 'queued' || status === 'analyzing';
-
 export const failedWith = (error: string): Partial<FormAnalysis> => ({ status: 'failed', error });
 
 const exceeds = (a: RiskLevel, b: RiskLevel) => RISK_LEVELS.indexOf(a) > RISK_LEVELS.indexOf(b);

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import {
   compareMeasurements,
   daysBetween,
+  isSameLift,
   stampAfter,
   type ChatMessage,
   type NewChatMessage,
@@ -13,7 +14,7 @@ import { UserDatabase, type ReadScope, type WriteScope } from '../database/user-
 import { ApiError } from '../http/api-error';
 import { RecordStore } from '../records/record-store';
 import { CoachLine } from './coach-line';
-import { earliestFirst, isDone, isSameLift, requireDone } from './done-analyses';
+import { earliestFirst, isDone, requireDone } from './done-analyses';
 
 const MESSAGES_REMEMBERED = 20;
 const CHECKS_REMEMBERED = 3;

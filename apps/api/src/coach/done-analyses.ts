@@ -15,7 +15,3 @@ export function requireDone(analysis: FormAnalysis | undefined): DoneAnalysis {
 
 export const earliestFirst = (a: FormAnalysis, b: FormAnalysis) =>
   chronologically(a.date, b.date) || chronologically(a.createdAt, b.createdAt);
-
-/** Two clips filed under "other" may be of any two exercises. */
-export const isSameLift = (a: FormAnalysis, b: FormAnalysis) =>
-  a.liftType === b.liftType && a.liftType !== 'other';

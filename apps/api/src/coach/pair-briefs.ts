@@ -3,6 +3,7 @@ import {
   compareMeasurements,
   daysBetween,
   daysNear,
+  isSameLift,
   type ProgressPhoto,
   type RecordPair,
 } from '@midfoot/shared';
@@ -13,7 +14,7 @@ import { UserDatabase, type ReadScope } from '../database/user-database';
 import { ApiError, notFound } from '../http/api-error';
 import { MediaLibrary } from '../media/media-library';
 import { RecordStore } from '../records/record-store';
-import { earliestFirst, isSameLift, requireDone } from './done-analyses';
+import { earliestFirst, requireDone } from './done-analyses';
 
 const PICTURE_SIDE = 768;
 

@@ -1,5 +1,5 @@
 import { adviseLifter, VideoError, type MotionEngine } from '@midfoot/motion';
-import type { FormAnalysis, Measurement } from '@midfoot/shared';
+import { isPending, type FormAnalysis, type Measurement } from '@midfoot/shared';
 import { Inject, Injectable } from '@nestjs/common';
 import pLimit from 'p-limit';
 import { AI_CLIENT, AiError, type AiClient, type Picture } from '../../ai';
@@ -8,7 +8,7 @@ import type { JobContext } from '../../jobs/job-kind';
 import { LOG, type Log } from '../../log';
 import { MediaLibrary } from '../../media/media-library';
 import { ANALYSIS_LIMIT_SEC, MOST_TRIES, type Run } from '../jobs';
-import { failedWith, isPending, outcomeOf } from '../outcome';
+import { failedWith, outcomeOf } from '../outcome';
 import { Runs } from './runs';
 import { OutOfTime, withinLimit } from './time-limit';
 

@@ -2,9 +2,9 @@ import { confirm } from '@/components';
 import { getPreferences, savePreferences } from '@/sync';
 
 const NOTICE = [
-  'An outside AI service writes your coaching. It is sent, only for processing, your level and goals and what you ask about: a few still frames and the measurements of a lift, your questions, photos that you choose, or your recent training for a plan.',
-  'It is never sent your name, email, location or videos. Pictures can show your face.',
-  'There is more in Settings, under AI and privacy.',
+  'An outside AI service writes your coaching. It gets your data only to do that.',
+  'Sent when you ask: still frames and measurements of a lift, your questions, photos you pick with your body weight, your level, goals and recent training. Pictures can show your face.',
+  'Never sent: your name, email, location or whole videos.',
 ].join('\n\n');
 
 export const acceptAiNotice = () =>

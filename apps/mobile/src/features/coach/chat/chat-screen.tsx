@@ -1,6 +1,6 @@
 import { describeDay, LIFT_LABELS, type FormAnalysis } from '@midfoot/shared';
-import { Redirect, useLocalSearchParams } from 'expo-router';
-import { OfflineBanner, Screen, Text } from '@/components';
+import { useLocalSearchParams } from 'expo-router';
+import { EmptyState, OfflineBanner, Screen, Text } from '@/components';
 import { NotFoundScreen } from '@/features/shell/not-found-screen';
 import { RequestProblem } from '@/features/shell/request-problem';
 import { useOnline } from '@/platform/network';
@@ -56,6 +56,14 @@ export function ChatScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const analysis = useRecord('formAnalysis', id);
   if (!analysis) return <NotFoundScreen what="form check" />;
-  if (analysis.status !== 'done') return <Redirect href={`/analysis/${id}`} />;
-  return <Chat key={id} analysis={analysis} />;
+  if (analysis.status === 'done') return <Chat key={id} analysis={analysis} />;
+  return (
+    <Screen title="Coach chat">
+      <EmptyState
+        icon="hourglass-outline"
+        title="No score to talk about yet"
+        message="You can ask the coach once this form check is done."
+      />
+    </Screen>
+  );
 }

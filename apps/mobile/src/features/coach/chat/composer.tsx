@@ -31,7 +31,7 @@ export function Composer({ text, waiting, onType, onSend }: ComposerProps) {
       />
       <Touchable
         aria-label="Send"
-        disabled={waiting || !newChatMessageSchema.safeParse({ text }).success}
+        disabled={waiting || !newChatMessageSchema.shape.text.safeParse(text).success}
         onPress={onSend}
         style={styles.send}
       >

@@ -1,4 +1,5 @@
 import type { PlanPreview } from '@midfoot/shared';
+import { useState } from 'react';
 import { draftValue, useDeviceValue } from '@/sync';
 import { PlanRequestForm } from './plan-request-form';
 import { PlanReview } from './plan-review';
@@ -7,10 +8,18 @@ import { PlanReview } from './plan-review';
 const unsavedPlan = draftValue<PlanPreview>('generated-plan');
 
 export function GeneratePlanScreen() {
-  const preview = useDeviceValue(unsavedPlan);
-  return preview ? (
-    <PlanReview preview={preview} onClose={() => unsavedPlan.set(undefined)} />
-  ) : (
-    <PlanRequestForm onGenerated={unsavedPlan.set} />
+  // A saved plan stays in view while the next screen opens.
+  const [saved, setSaved] = useState<PlanPreview>();
+  const preview = useDeviceValue(unsavedPlan) ?? saved;
+  if (!preview) return <PlanRequestForm onGenerated={unsavedPlan.set} />;
+  return (
+    <PlanReview
+      preview={preview}
+      onStartAgain={() => unsavedPlan.set(undefined)}
+      onSaved={() => {
+        setSaved(preview);
+        unsavedPlan.set(undefined);
+      }}
+    />
   );
 }

@@ -109,8 +109,7 @@ export function PlanRequestForm({ onGenerated }: { onGenerated: (preview: PlanPr
       }
     >
       <Text tone="soft">
-        The coach also allows for your level, your recent lifts, neglected muscles and the faults in
-        your form checks.
+        A week built around your level, recent lifts, neglected muscles and form checks.
       </Text>
       <Column gap="xs">
         <FormField

@@ -18,12 +18,18 @@ const weekdaysOf = ({ days }: PlanPreview) =>
     rest ? [] : (WEEKDAY_NAMES[weekday - 1]?.slice(0, 3) ?? []),
   );
 
-export function PlanReview({ preview, onClose }: { preview: PlanPreview; onClose: () => void }) {
+interface PlanReviewProps {
+  preview: PlanPreview;
+  onSaved: () => void;
+  onStartAgain: () => void;
+}
+
+export function PlanReview({ preview, onSaved, onStartAgain }: PlanReviewProps) {
   function save({ schedule }: { schedule: boolean }) {
     const plan = savePlan(preview);
     if (schedule) putOnSchedule(plan);
     router.replace(`/plan/${plan.id}`);
-    onClose();
+    onSaved();
   }
 
   return (
@@ -38,7 +44,7 @@ export function PlanReview({ preview, onClose }: { preview: PlanPreview; onClose
             onPress={() => save({ schedule: true })}
           />
           <Inline>
-            <Button grow kind="secondary" label="Start again" onPress={onClose} />
+            <Button grow kind="secondary" label="Start again" onPress={onStartAgain} />
             <Button
               grow
               kind="secondary"
