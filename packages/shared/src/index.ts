@@ -6,6 +6,7 @@ export * from './form-changes';
 export * from './logging';
 export * from './planning';
 export * from './plates';
+export * from './replay';
 export * from './training';
 export * from './units';
 export * from './warmup';

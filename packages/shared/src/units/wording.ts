@@ -27,3 +27,7 @@ export const capitalize = (text: string) => text.charAt(0).toUpperCase() + text.
 /** "chest", "chest and back", "chest, back and legs". */
 export const listOf = (items: readonly string[]) =>
   items.length < 2 ? items.join('') : `${items.slice(0, -1).join(', ')} and ${items.at(-1)}`;
+
+/** "Today · 100 kg", leaving out the parts that are absent. */
+export const dotted = (...parts: (string | false | undefined)[]) =>
+  parts.filter(Boolean).join(' · ');

@@ -3,6 +3,7 @@ import { IconButton, Screen, Scroll, Segmented } from '@/components';
 import { BodyView } from '@/features/body/body-view';
 import { GoalChecklist } from '@/features/goals/goal-checklist';
 import { MusclesView } from '@/features/muscles/muscles-view';
+import { PhotosView } from '@/features/photos/photos-view';
 import { StrengthSummary } from '@/features/strength/strength-summary';
 import { FormScoreTrend } from './form-score-trend';
 import { RunningSummary } from './running-summary';
@@ -20,6 +21,7 @@ function RecordsView() {
 
 const VIEWS = [
   { value: 'body', label: 'Body', View: BodyView },
+  { value: 'photos', label: 'Photos', View: PhotosView },
   { value: 'prs', label: 'PRs', View: RecordsView },
   { value: 'muscles', label: 'Muscles', View: MusclesView },
 ] as const;

@@ -1,5 +1,6 @@
 import { Stack } from 'expo-router';
 import { View } from 'react-native';
+import { FormCheckWatcher } from '@/features/form-check/form-check-watcher';
 import { BadgeAnnouncer } from '@/features/rewards/badge-announcer';
 import { useReducedMotion } from '@/platform/reduced-motion';
 import { themedStyles, useFits } from '@/theme';
@@ -17,6 +18,7 @@ export function SignedInLayout() {
         <Stack screenOptions={{ headerShown: false, animation }} />
         <StorageAlert />
         <BadgeAnnouncer />
+        <FormCheckWatcher />
       </View>
     </View>
   );

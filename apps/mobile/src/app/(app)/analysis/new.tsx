@@ -1,0 +1,1 @@
+export { NewAnalysisScreen as default } from '@/features/form-check/new-analysis-screen';

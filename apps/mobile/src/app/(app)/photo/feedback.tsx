@@ -1,0 +1,1 @@
+export { PhotoFeedbackScreen as default } from '@/features/compare/photo-feedback-screen';

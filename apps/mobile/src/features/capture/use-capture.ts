@@ -1,0 +1,54 @@
+import { Camera } from 'expo-camera';
+import { useState } from 'react';
+import {
+  isLibraryDenied,
+  pickMedia,
+  type LocalMedia,
+  type MediaKind,
+} from '@/platform/media-picker';
+import { HAS_IN_APP_CAMERA } from '@/platform/picker-traits';
+import { mediaProblem, WRONG_FORMAT } from './media-problem';
+
+export type CaptureProblem = { denied: 'camera' | 'library' } | { refusal: string };
+
+/** Gets a video or photo from the camera or the library, and hands on only one within the limits. */
+export function useCapture(kind: MediaKind, onMedia: (media: LocalMedia) => void) {
+  const [problem, setProblem] = useState<CaptureProblem>();
+  const [open, setOpen] = useState<'camera' | 'picker'>();
+
+  function accept(media: LocalMedia | undefined) {
+    setOpen(undefined);
+    if (!media) return;
+    const refusal = mediaProblem(kind, media);
+    setProblem(refusal ? { refusal } : undefined);
+    if (!refusal) onMedia(media);
+  }
+
+  function fail(refusal: string) {
+    setOpen(undefined);
+    setProblem({ refusal });
+  }
+
+  function pick(source: 'library' | 'camera') {
+    setOpen('picker');
+    return pickMedia(kind, source).then(accept, () =>
+      fail(`This file could not be opened. ${WRONG_FORMAT[kind]}`),
+    );
+  }
+
+  async function fromLibrary() {
+    if (await isLibraryDenied()) setProblem({ denied: 'library' });
+    await pick('library');
+  }
+
+  async function fromCamera() {
+    if (!HAS_IN_APP_CAMERA) return pick('camera');
+    const { granted } = await Camera.requestCameraPermissionsAsync();
+    setProblem(granted ? undefined : { denied: 'camera' });
+    if (granted) setOpen('camera');
+  }
+
+  return { kind, problem, open, fromLibrary, fromCamera, accept, fail };
+}
+
+export type Capture = ReturnType<typeof useCapture>;

@@ -1,0 +1,82 @@
+import {
+  bodyWeightNear,
+  capitalize,
+  daysBetween,
+  dotted,
+  formatChange,
+  formatDay,
+  formatNumber,
+  weight,
+  type ProgressPhoto,
+} from '@midfoot/shared';
+import { StyleSheet } from 'react-native';
+import { Column, Inline, Stat, Stats, Text } from '@/components';
+import { StoredPicture } from '@/features/media/picture';
+import { describePhoto } from '@/features/photos/poses';
+import { useRecords, useUnits } from '@/sync';
+import { corner } from '@/theme';
+import { SIDES, type Pair } from './pair';
+import { SideButton } from './side-button';
+
+/** Two photos side by side, with the days and the weight between them. */
+export function PhotoPair({ pair }: { pair: Pair<ProgressPhoto> }) {
+  const { left, right } = pair;
+  const units = useUnits();
+  const entries = useRecords('bodyEntry');
+  const kg = {
+    left: bodyWeightNear(entries, left.takenAt),
+    right: bodyWeightNear(entries, right.takenAt),
+  };
+  const days = daysBetween(left.takenAt, right.takenAt);
+  return (
+    <Column gap="lg">
+      <Column gap="sm">
+        <Inline align="flex-start">
+          {SIDES.map((side) => (
+            <SideButton
+              key={side}
+              action={`Change ${side} photo`}
+              title={formatDay(pair[side].takenAt)}
+              detail={dotted(
+                capitalize(pair[side].pose),
+                kg[side] !== undefined && weight.format(kg[side], units, 1),
+              )}
+              onPress={() => pair.change(side)}
+            />
+          ))}
+        </Inline>
+        <Inline>
+          {[left, right].map((photo) => (
+            <StoredPicture
+              key={photo.id}
+              path={photo.path}
+              thumbPath={photo.thumbPath}
+              label={describePhoto(photo)}
+              fit="contain"
+              style={styles.photo}
+            />
+          ))}
+        </Inline>
+      </Column>
+      <Stats>
+        <Stat label="Time between" value={formatNumber(days)} unit={days === 1 ? 'day' : 'days'} />
+        {kg.left !== undefined && kg.right !== undefined && (
+          <Stat
+            label="Weight change"
+            value={formatChange(weight.fromStored(kg.right - kg.left, units))}
+            unit={weight.unit(units)}
+          />
+        )}
+      </Stats>
+      {left.pose !== right.pose && (
+        <Text kind="small" tone="faint">
+          These are different poses. Two of the same pose show change best.
+        </Text>
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  photo: { flex: 1, aspectRatio: 3 / 4, borderRadius: corner.card },
+});

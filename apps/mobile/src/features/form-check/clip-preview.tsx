@@ -1,0 +1,36 @@
+import { formatNumber } from '@midfoot/shared';
+import { useVideoPlayer, VideoView } from 'expo-video';
+import { StyleSheet, View } from 'react-native';
+import { Button, Section } from '@/components';
+import type { LocalMedia } from '@/platform/media-picker';
+import { corner, darkPalette } from '@/theme';
+
+export function ClipPreview({ clip, onChange }: { clip: LocalMedia; onChange: () => void }) {
+  const player = useVideoPlayer(clip.uri, (created) => {
+    created.muted = true;
+  });
+  const length = clip.durationSec ? ` · ${formatNumber(clip.durationSec, 0)} seconds` : '';
+  return (
+    <Section
+      title={`Your video${length}`}
+      action={
+        <Button compact kind="plain" label="Change" aria-label="Change video" onPress={onChange} />
+      }
+    >
+      <View style={styles.frame}>
+        <VideoView
+          player={player}
+          playsInline
+          contentFit="contain"
+          surfaceType="textureView"
+          style={styles.video}
+        />
+      </View>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { overflow: 'hidden', borderRadius: corner.card, backgroundColor: darkPalette.card },
+  video: { width: '100%', height: 280 },
+});

@@ -1,0 +1,26 @@
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { Text } from '@/components';
+import { corner, darkPalette, space } from '@/theme';
+
+/** A few words over a picture, light on dark in either theme. `style` places them. */
+export function PictureLabel({ text, style }: { text: string; style: StyleProp<ViewStyle> }) {
+  return (
+    <View style={[styles.label, style]}>
+      <Text kind="tiny" maxFontSizeMultiplier={1.4} style={styles.text}>
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  label: {
+    position: 'absolute',
+    paddingHorizontal: space.sm,
+    paddingVertical: space.xs,
+    borderRadius: corner.cell,
+    backgroundColor: darkPalette.scrim,
+    pointerEvents: 'none',
+  },
+  text: { color: darkPalette.ink },
+});

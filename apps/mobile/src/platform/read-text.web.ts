@@ -1,0 +1,1 @@
+export const readText = async (uri: string) => (await fetch(uri)).text();
