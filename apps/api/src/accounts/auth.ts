@@ -6,6 +6,10 @@ import type { Settings } from '../settings';
 import { credentials, sessions, users, verifications } from './tables';
 
 const DAY_SEC = 24 * 60 * 60;
+const SESSION_SEC = 60 * DAY_SEC;
+
+/** A session with less than this left is renewed by its next use. */
+export const RENEW_BELOW_MS = (SESSION_SEC - DAY_SEC) * 1000;
 
 export const createAuth = (db: SystemDatabase, settings: Settings) =>
   betterAuth({
@@ -19,7 +23,7 @@ export const createAuth = (db: SystemDatabase, settings: Settings) =>
     }),
     emailAndPassword: { enabled: true },
     user: { additionalFields: { deletingSince: { type: 'date', required: false, input: false } } },
-    session: { expiresIn: 60 * DAY_SEC, updateAge: DAY_SEC },
+    session: { expiresIn: SESSION_SEC, updateAge: DAY_SEC },
     plugins: [bearer({ requireSignature: true })],
     advanced: { database: { generateId: 'uuid' }, ipAddress: { disableIpTracking: true } },
     // Its messages quote emails and query values.

@@ -1,5 +1,5 @@
 import type { RecordOf, RecordType } from '@midfoot/shared';
-import { isNotNull } from 'drizzle-orm';
+import { isNotNull, sql } from 'drizzle-orm';
 import { bigint, index, integer, jsonb, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
 import { ownerColumn } from '../accounts/tables';
 import { ownRowsOnly } from '../database/row-security';
@@ -22,7 +22,11 @@ export const records = pgTable(
   },
   (table) => [
     primaryKey({ columns: [table.userId, table.type, table.id] }),
-    index('records_by_cursor').on(table.userId, table.cursor),
+    // Every row passes the condition. It keeps PostgreSQL from using this index to look up ids,
+    // which it does for an account newer than its statistics, and which makes an import quadratic.
+    index('records_by_cursor')
+      .on(table.userId, table.cursor)
+      .where(sql`${table.cursor} > 0`),
     index('records_by_day').on(table.userId, table.type, table.day).where(isNotNull(table.day)),
     index('records_with_media').on(table.userId).where(isNotNull(table.mediaPaths)),
     ownRowsOnly(table.userId),
