@@ -52,6 +52,10 @@ test("the same workout is known in another app's export, made in another time zo
   ).toEqual(NOTHING);
 });
 
+test('an export made after a move across time zones adds nothing', async () => {
+  expect(await addedBy([STRONG, ...session('2024-03-15 18:30:15')])).toEqual(NOTHING);
+});
+
 test('our own export of the log adds nothing', async () => {
   const { workouts, cardio } = await read(first);
   expect(await addedBy(workoutsCsv(workouts, 'lb'))).toEqual(NOTHING);

@@ -2,10 +2,15 @@ import { liftKey } from '../catalogue';
 import type { BodyEntry, CardioEntry, Workout } from '../contracts';
 import { shiftDay } from '../dates';
 import { BODY_METRICS, bodyValue } from '../training';
+import { differByTimeZone } from './readers/ids';
 import type { Logs } from './reading';
 
-/** Strong and Hevy write times in the zone that the phone is in on the day of the export. */
-const WIDEST_ZONE_SHIFT_MS = 14 * 3_600_000;
+interface Dated {
+  id: string;
+  date: string;
+}
+
+const sameTime = (a: Dated, b: Dated) => a.date === b.date || differByTimeZone(a.id, b.id);
 
 const near = (a = 0, b = 0) => Math.abs(a - b) < 0.05;
 
@@ -13,8 +18,7 @@ const pairwise = <Item>(a: Item[], b: Item[], same: (a: Item, b: Item) => boolea
   a.length === b.length && a.every((item, at) => b[at] && same(item, b[at]));
 
 const sameWorkout = (a: Workout, b: Workout) =>
-  (a.date === b.date ||
-    Math.abs(Date.parse(a.startedAt) - Date.parse(b.startedAt)) <= WIDEST_ZONE_SHIFT_MS) &&
+  sameTime(a, b) &&
   pairwise(
     a.exercises,
     b.exercises,
@@ -24,7 +28,7 @@ const sameWorkout = (a: Workout, b: Workout) =>
   );
 
 const sameCardio = (a: CardioEntry, b: CardioEntry) =>
-  a.date === b.date &&
+  sameTime(a, b) &&
   a.type === b.type &&
   near(a.durationMin, b.durationMin) &&
   near(a.distanceKm, b.distanceKm);
@@ -34,7 +38,7 @@ const sameBody = (a: BodyEntry, b: BodyEntry) =>
   BODY_METRICS.every((metric) => near(bodyValue(a, metric), bodyValue(b, metric)));
 
 /** Each logged entry stands for at most one of the file's, so two equal intervals stay two. */
-function notLogged<Entry extends { id: string; date: string }>(
+function notLogged<Entry extends Dated>(
   inFile: readonly Entry[],
   logged: readonly Entry[],
   isSame: (a: Entry, b: Entry) => boolean,

@@ -22,6 +22,7 @@ test.each([
   ['semicolons and decimal commas', `sep=;\n${clean.replaceAll(',', ';').replaceAll('.', ',')}`],
   ['a title and empty rows', `My log, 2024\n\n${clean.replaceAll('\n', '\n,,,,\n\n')}`],
   ['a trailing delimiter', `${clean.replaceAll('\n', ',\n')},`],
+  ["a column of the lifter's own", clean.replace('RPE', 'RPE,1RM').replace(/,$/gm, ',,120')],
   ['the header twice', `${clean}\n${STRONG}`],
   ['capital headings', clean.replace(STRONG, STRONG.toUpperCase())],
   [

@@ -67,10 +67,15 @@ export function ImportFile({ file, onChooseAnother, onImported }: ImportFileProp
     setCount,
   }));
   const isAnswered = reading?.questions.every(({ id }) => answers[id]) ?? false;
+  const hasAdditions = additions && entryCount(additions.logs) > 0;
+  // With nothing to add, only the order of the dates could change that.
+  const questions = (reading?.questions ?? []).filter(
+    ({ id }) => hasAdditions || answers[id] || id === 'dayOrder',
+  );
   const isWorking = saving.isPending || (!reading && !error);
 
   const footer =
-    reading && additions && entryCount(additions.logs) ? (
+    reading && hasAdditions ? (
       <Button
         label={isAnswered ? 'Import' : 'Answer above to import'}
         disabled={!isAnswered}
@@ -114,7 +119,7 @@ export function ImportFile({ file, onChooseAnother, onImported }: ImportFileProp
       {!reading && !error && <Working label="Reading the file" share={share} />}
       {reading && additions && (
         <>
-          <ImportQuestions questions={reading.questions} answers={answers} onChange={setAnswers} />
+          <ImportQuestions questions={questions} answers={answers} onChange={setAnswers} />
           <ImportSummary
             inFile={reading}
             additions={additions.logs}
@@ -122,6 +127,7 @@ export function ImportFile({ file, onChooseAnother, onImported }: ImportFileProp
           />
           <RowRemarks
             reading={reading}
+            showsUnlikely={isAnswered && (hasAdditions || leaveOutUnlikely)}
             leaveOutUnlikely={leaveOutUnlikely}
             onLeaveOutUnlikely={setLeaveOutUnlikely}
           />

@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { Banner, Button, Row, Rows, Screen, Section, Text } from '@/components';
 import { useRecord } from '@/sync';
-import { chooseExport } from './choose-export';
+import { chooseExport, type ChosenExport } from './choose-export';
 import { ImportFile } from './import-file';
 import { describeLogs } from './logs';
 import { PastImports } from './past-imports';
@@ -17,24 +17,29 @@ const WHERE_TO_EXPORT = [
 ];
 
 export function ImportScreen() {
+  const [file, setFile] = useState<ChosenExport>();
   const [finished, setFinished] = useState<{ id: string; summary: string; isBody: boolean }>();
   const stillImported = useRecord('historyImport', finished?.id);
   const choosing = useMutation({
     mutationFn: chooseExport,
-    onMutate: () => setFinished(undefined),
+    onSuccess: (chosen) => chosen && setFile(chosen),
+    onError: () => {
+      setFile(undefined);
+      setFinished(undefined);
+    },
     gcTime: 0,
   });
   const choose = () => choosing.mutate();
 
-  const file = choosing.data;
   if (file) {
     return (
       <ImportFile
+        key={file.id}
         file={file}
         onChooseAnother={choose}
         onImported={(logs) => {
           setFinished({ id: file.id, summary: describeLogs(logs), isBody: logs.body.length > 0 });
-          choosing.reset();
+          setFile(undefined);
         }}
       />
     );
@@ -69,7 +74,7 @@ export function ImportScreen() {
           tone="good"
           icon="checkmark-circle"
           title={`Imported ${done.summary}`}
-          message="Your charts and PRs now start from this history."
+          message="Your log, charts and PRs now include them."
         />
       ) : (
         <>

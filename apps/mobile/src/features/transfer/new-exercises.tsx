@@ -21,7 +21,7 @@ export function NewExercises({ exercises, onEdit }: NewExercisesProps) {
   return (
     <Section title={countOf(exercises.length, 'new exercise')}>
       <Text kind="small" tone="faint">
-        These become your own exercises. Tap one to set what it trains.
+        Added as your own. Tap one to set what it trains.
       </Text>
       <ShortList
         items={exercises}

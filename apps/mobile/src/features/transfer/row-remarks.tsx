@@ -34,15 +34,22 @@ const UNLIKELY_OPTIONS = [
 
 interface RowRemarksProps {
   reading: ExportReading;
+  /** `false` while the units are a guess, or when nothing would be imported. */
+  showsUnlikely: boolean;
   leaveOutUnlikely: boolean;
   onLeaveOutUnlikely: (leaveOut: boolean) => void;
 }
 
 /** Every row of the file that is doubtful, left out or cut, with its reason. */
-export function RowRemarks({ reading, leaveOutUnlikely, onLeaveOutUnlikely }: RowRemarksProps) {
+export function RowRemarks({
+  reading,
+  showsUnlikely,
+  leaveOutUnlikely,
+  onLeaveOutUnlikely,
+}: RowRemarksProps) {
   return (
     <>
-      <Remarks noun="unlikely value" remarks={reading.unlikely}>
+      <Remarks noun="unlikely value" remarks={showsUnlikely ? reading.unlikely : []}>
         <Chips
           hideLabel
           label="Rows with unlikely values"

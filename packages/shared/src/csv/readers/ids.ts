@@ -13,3 +13,15 @@ export function idMaker(): (kind: string, moment: Pick<Moment, 'day' | 'clock'>)
     return `${stem}:${use}`;
   };
 }
+
+const writtenMinutes = (id: string) =>
+  Date.parse(`${/^imported:\w+:(.{10}T.{5})/.exec(id)?.[1]}Z`) / 60_000;
+
+/**
+ * Whether two such ids could be one moment in two time zones. Strong and Hevy write every time in
+ * the zone that the phone is in on the day of the export.
+ */
+export function differByTimeZone(id: string, otherId: string): boolean {
+  const minutes = Math.abs(writtenMinutes(id) - writtenMinutes(otherId));
+  return minutes < 24 * 60 && minutes % 30 === 0;
+}

@@ -70,11 +70,11 @@ export function findLayout(fileName: string, text: string): Layout {
     for (const [at, cells] of rows.slice(0, MOST_TITLE_ROWS).entries()) {
       const header = cells.map((cell) => cell.trim());
       while (header.at(-1) === '') header.pop();
-      if (header.some((cell) => /^\d/.test(cell))) continue;
 
       const below = rows.slice(at + 1, at + 40).filter((row) => row.length >= header.length);
       const headings = header.map(readHeading);
-      const columns = columnsOf(nameStrongColumns(headings, below) ?? headings);
+      const isData = header.some((cell) => /^\d/.test(cell));
+      const columns = columnsOf((!isData && nameStrongColumns(headings, below)) || headings);
       const holds = contentsOf(columns, header.length);
       if (holds) {
         const narrowest = below.length ? Math.min(...below.map((row) => row.length)) : 0;
