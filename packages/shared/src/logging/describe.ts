@@ -3,7 +3,8 @@ import { formatClock } from '../dates';
 import { muscleGroupsOf, type CustomExercises } from '../training';
 import { capitalize, countOf, distance, listOf, weight } from '../units';
 
-const LOAD_SIGNS: Record<LoadKind, string> = {
+/** Weight is added to the body, or taken off it. */
+export const LOAD_SIGNS: Record<LoadKind, string> = {
   weighted: '',
   bodyweight: '+',
   timed: '+',

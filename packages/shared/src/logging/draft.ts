@@ -84,3 +84,5 @@ export function loggedSet(set: DraftSet): WorkoutSet {
     done: set.done ? undefined : false,
   };
 }
+
+export const isBackdated = (draft: WorkoutDraft) => draft.date !== draft.startedOn;

@@ -1,35 +1,18 @@
 import { WORKOUT_LIMITS } from '../contracts';
 import { localDay } from '../dates';
-import type {
-  DraftExercise,
-  DraftSet,
-  FieldValue,
-  SetAddress,
-  SetField,
-  SetNumbers,
-  WorkoutDraft,
+import {
+  isBackdated,
+  type DraftExercise,
+  type DraftSet,
+  type FieldValue,
+  type SetAddress,
+  type SetField,
+  type SetNumbers,
+  type WorkoutDraft,
 } from './draft';
+import { changing, inserting, moving, nextKey, without } from './keyed-lists';
 
 // Every edit keeps the identity of what it does not touch, so that only the changed row redraws.
-
-interface Keyed {
-  key: number;
-}
-
-export const nextKey = (items: readonly Keyed[]) =>
-  Math.max(-1, ...items.map(({ key }) => key)) + 1;
-
-const changing = <Item extends Keyed>(items: Item[], key: number, change: (item: Item) => Item) =>
-  items.map((item) => (item.key === key ? change(item) : item));
-
-const without = <Item extends Keyed>(items: Item[], key: number) =>
-  items.filter((item) => item.key !== key);
-
-const inserting = <Item>(items: Item[], index: number, item: Item) => [
-  ...items.slice(0, index),
-  item,
-  ...items.slice(index),
-];
 
 export const editExercise = (
   draft: WorkoutDraft,
@@ -54,11 +37,10 @@ export const insertExercise = (
   exercises: inserting(draft.exercises, index, { ...exercise, key: nextKey(draft.exercises) }),
 });
 
-export function moveExercise(draft: WorkoutDraft, from: number, to: number): WorkoutDraft {
-  const moved = draft.exercises[from];
-  if (!moved || to < 0) return draft;
-  return { ...draft, exercises: inserting(without(draft.exercises, moved.key), to, moved) };
-}
+export const moveExercise = (draft: WorkoutDraft, from: number, to: number): WorkoutDraft => ({
+  ...draft,
+  exercises: moving(draft.exercises, from, to),
+});
 
 export const editSet = (draft: WorkoutDraft, at: SetAddress, changes: Partial<DraftSet>) =>
   editExercise(draft, at.exerciseKey, ({ sets }) => ({
@@ -99,7 +81,7 @@ export const IDLE_MS = 2 * 3_600_000;
 export function noteTick(draft: WorkoutDraft, nowMs: number): WorkoutDraft {
   const startsNow =
     draft.lastTickAtMs === undefined &&
-    draft.date === draft.startedOn &&
+    !isBackdated(draft) &&
     nowMs - Date.parse(draft.startedAt) > IDLE_MS;
   if (!startsNow) return { ...draft, lastTickAtMs: nowMs };
   const date = localDay(nowMs);

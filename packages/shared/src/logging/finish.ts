@@ -1,6 +1,6 @@
 import type { Units, Workout } from '../contracts';
 import { daysBetween } from '../dates';
-import { isTouched, loggedSet, type DraftExercise, type WorkoutDraft } from './draft';
+import { isBackdated, isTouched, loggedSet, type DraftExercise, type WorkoutDraft } from './draft';
 import { IDLE_MS } from './edits';
 import { readRow, rowName, setRows, type SetRow } from './set-rows';
 import { unlikelySet } from './unlikely';
@@ -50,7 +50,7 @@ const loggedExercise = (exercise: DraftExercise) => ({
 /** Fixes an open workout's length. One that was left open ends at its last tick. */
 export function stopClock(draft: WorkoutDraft, nowMs: number): WorkoutDraft {
   // The time spent typing in an earlier day's workout is not its length.
-  if (draft.durationMin !== undefined || draft.date !== draft.startedOn) return draft;
+  if (draft.durationMin !== undefined || isBackdated(draft)) return draft;
   const startMs = Date.parse(draft.startedAt);
   const { lastTickAtMs = startMs } = draft;
   const endMs = nowMs - lastTickAtMs > IDLE_MS ? lastTickAtMs : nowMs;

@@ -3,6 +3,7 @@ export * from './draft';
 export * from './edits';
 export * from './finish';
 export * from './history';
+export { moving, nextKey } from './keyed-lists';
 export * from './records-in-draft';
 export * from './set-fields';
 export * from './set-rows';

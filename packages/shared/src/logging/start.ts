@@ -10,7 +10,8 @@ import { readPrescription } from '../planning';
 import { inTrainingOrder, liftOf, muscleGroupsOf, type CustomExercises } from '../training';
 import { workoutMinutes } from './describe';
 import { isTouched, type DraftExercise, type DraftSet, type WorkoutDraft } from './draft';
-import { editExercise, nextKey } from './edits';
+import { editExercise } from './edits';
+import { nextKey } from './keyed-lists';
 
 export interface TrainingLog {
   /** Newest first. */

@@ -1,6 +1,7 @@
 import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text, Touchable } from '@/components';
+import { OpenWorkoutBar } from '@/features/workout/open-workout-bar';
 import { WhileFocused } from '@/platform/while-focused';
 import { themedStyles, useFits } from '@/theme';
 import { TABS } from './destinations';
@@ -40,7 +41,12 @@ export function TabsLayout() {
     <Tabs
       screenOptions={{ headerShown: false, freezeOnBlur: true }}
       screenLayout={({ children }) => <WhileFocused>{children}</WhileFocused>}
-      tabBar={(props) => <TabBar {...props} />}
+      tabBar={(props) => (
+        <>
+          <OpenWorkoutBar />
+          <TabBar {...props} />
+        </>
+      )}
     />
   );
 }

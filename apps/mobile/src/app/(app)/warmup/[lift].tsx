@@ -1,0 +1,1 @@
+export { EditWarmupScreen as default } from '@/features/warmup/edit-warmup-screen';

@@ -1,0 +1,1 @@
+export { OpenWorkoutScreen as default } from '@/features/workout/open-workout-screen';

@@ -1,0 +1,87 @@
+import {
+  formatDay,
+  formatMinutes,
+  formatNumber,
+  weight,
+  workoutMinutes,
+  workoutTitle,
+  workoutTotals,
+} from '@midfoot/shared';
+import { router, useLocalSearchParams } from 'expo-router';
+import { Button, Column, IconButton, Screen, Section, Stat, Stats, Text } from '@/components';
+import { usePersonalRecords } from '@/features/rewards/use-rewards';
+import { NotFoundScreen } from '@/features/shell/not-found-screen';
+import { startWorkout } from '@/features/workout/open-workout';
+import { useRecords, useUnits } from '@/sync';
+import { Confetti } from './confetti';
+import { LoggedExercise } from './logged-exercise';
+import { useDeletable } from './use-deletable';
+import { PointsEarned, RecordsSet } from './workout-rewards';
+
+/** A saved workout. Straight after Finish it is also the summary. */
+export function WorkoutScreen() {
+  const { id, finished } = useLocalSearchParams<{ id: string; finished?: string }>();
+  const [workout, remove] = useDeletable('workout', id, 'Workout deleted');
+  const units = useUnits();
+  const custom = useRecords('customExercise');
+  const records = usePersonalRecords().filter((one) => one.workoutId === id && !one.imported);
+  if (!workout) return <NotFoundScreen what="workout" />;
+
+  const { sets, volumeKg } = workoutTotals(workout, custom);
+  const minutes = workoutMinutes(workout);
+  return (
+    <Screen
+      title="Workout"
+      width="form"
+      actions={
+        <>
+          <IconButton
+            icon="create-outline"
+            label="Edit workout"
+            onPress={() => router.push(`/workout/${id}/edit`)}
+          />
+          <IconButton icon="trash-outline" label="Delete workout" onPress={remove} />
+        </>
+      }
+      footer={
+        finished ? (
+          <Button label="Done" onPress={() => router.dismissTo('/train?view=log')} />
+        ) : (
+          <Button
+            icon="repeat"
+            label="Repeat workout"
+            onPress={() => startWorkout({ repeat: workout })}
+          />
+        )
+      }
+    >
+      {!!finished && <PointsEarned workout={workout} records={records.length} />}
+      <Column gap="xs">
+        <Text role="heading" aria-level={2} kind="title">
+          {workoutTitle(workout, custom)}
+        </Text>
+        <Text kind="small" tone="faint">
+          {formatDay(workout.date, 'EEEE d MMMM yyyy')}
+          {workout.importId ? ' · Imported' : ''}
+        </Text>
+        {workout.notes ? <Text tone="soft">{workout.notes}</Text> : null}
+      </Column>
+      <Stats>
+        {!!minutes && <Stat label="Duration" value={formatMinutes(Math.max(1, minutes))} />}
+        <Stat label="Sets" value={sets} />
+        <Stat
+          label="Volume"
+          value={formatNumber(weight.fromStored(volumeKg, units), 0)}
+          unit={weight.unit(units)}
+        />
+      </Stats>
+      {records.length > 0 && <RecordsSet records={records} />}
+      <Section title="Exercises">
+        {workout.exercises.map((exercise, index) => (
+          <LoggedExercise key={index} exercise={exercise} />
+        ))}
+      </Section>
+      {!!finished && records.length > 0 && <Confetti />}
+    </Screen>
+  );
+}

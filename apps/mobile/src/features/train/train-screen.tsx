@@ -1,0 +1,46 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { IconButton, Screen, Segmented } from '@/components';
+import { LogView } from '@/features/log/log-view';
+import { PlansView } from '@/features/plans/plans-view';
+import { ScheduleView } from '@/features/plans/schedule-view';
+import { SyncIndicator } from '@/features/settings/sync-indicator';
+import { WarmupView } from '@/features/warmup/warmup-view';
+
+const VIEWS = [
+  { value: 'log', label: 'Log', View: LogView },
+  { value: 'schedule', label: 'Schedule', View: ScheduleView },
+  { value: 'plans', label: 'Plans', View: PlansView },
+  { value: 'warmup', label: 'Warm-up', View: WarmupView },
+] as const;
+
+export function TrainScreen() {
+  const params = useLocalSearchParams<{ view?: string }>();
+  const { value, View } = VIEWS.find((view) => view.value === params.view) ?? VIEWS[0];
+  return (
+    <Screen
+      tab
+      title="Train"
+      scroll={false}
+      actions={
+        <>
+          <SyncIndicator />
+          <IconButton
+            icon="calculator-outline"
+            label="Plate calculator"
+            onPress={() => router.push('/plates')}
+          />
+        </>
+      }
+      pinned={
+        <Segmented
+          label="Train"
+          options={VIEWS}
+          value={value}
+          onChange={(view) => router.setParams({ view })}
+        />
+      }
+    >
+      <View />
+    </Screen>
+  );
+}

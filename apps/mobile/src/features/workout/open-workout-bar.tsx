@@ -1,0 +1,79 @@
+import { draftProgress, formatClock, secondsUntil, type WorkoutDraft } from '@midfoot/shared';
+import { useIsFocused } from 'expo-router';
+import { useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import { Column, Icon, Text, Touchable } from '@/components';
+import { useClock } from '@/platform/clock';
+import { haptic } from '@/platform/haptics';
+import { useAccountData } from '@/sync';
+import { space, themedStyles } from '@/theme';
+import { openWorkout, showOpenWorkout } from './open-workout';
+import { stopRest, useRest } from './rest';
+
+const REST_OVER_SHOWS_MS = 60_000;
+
+function RestAlarm() {
+  const endsAtMs = useRest()?.endsAtMs;
+  useEffect(() => {
+    if (endsAtMs === undefined) return;
+    const leftMs = endsAtMs - Date.now();
+    const ring = () => {
+      haptic('timeUp');
+      AccessibilityInfo.announceForAccessibility('Rest is over');
+    };
+    const alarm = leftMs > 0 ? setTimeout(ring, leftMs) : undefined;
+    const tidying = setTimeout(stopRest, leftMs + REST_OVER_SHOWS_MS);
+    return () => {
+      clearTimeout(alarm);
+      clearTimeout(tidying);
+    };
+  }, [endsAtMs]);
+  return null;
+}
+
+function ResumeBar({ draft }: { draft: WorkoutDraft }) {
+  const styles = useStyles();
+  const rest = useRest();
+  const restLeft = useClock((nowMs) => secondsUntil(rest?.endsAtMs ?? 0, nowMs));
+  const { done, total } = draftProgress(draft);
+  return (
+    <Touchable feedback="fill" onPress={showOpenWorkout} style={styles.bar}>
+      <Icon name="barbell" tone="accent" />
+      <Column gap="none" grow>
+        <Text kind="label" numberOfLines={1}>
+          {draft.title || 'Workout'} in progress
+        </Text>
+        <Text kind="small" tone="soft" tabular numberOfLines={1}>
+          {total ? `${done} of ${total} done` : 'No exercises yet'}
+          {restLeft > 0 && ` · Rest ${formatClock(restLeft)}`}
+        </Text>
+      </Column>
+      <Text kind="label" tone="accent">
+        Resume
+      </Text>
+    </Touchable>
+  );
+}
+
+/** The way back to the open workout from any tab. It also rings the rest timer, on any screen. */
+export function OpenWorkoutBar() {
+  const onScreen = useIsFocused();
+  const draft = useAccountData(() => (onScreen ? openWorkout.get() : undefined));
+  return (
+    <>
+      <RestAlarm />
+      {draft && <ResumeBar draft={draft} />}
+    </>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+    backgroundColor: palette.tint.accent,
+  },
+}));

@@ -1,0 +1,91 @@
+import {
+  addExercises,
+  moveExercise,
+  type RecordSet,
+  type SetAddress,
+  type WorkoutDraft,
+} from '@midfoot/shared';
+import { useState, type ReactNode } from 'react';
+import { Button, Column, EmptyState, Inline, ReorderButton, Screen } from '@/components';
+import { pickExercises } from '@/features/exercises/pick-exercises';
+import type { EditorControls, FieldAddress } from './editor-controls';
+import { ExerciseBlock } from './exercise-block';
+import { KeypadBar } from './keypad-bar';
+import { trainingLog } from './open-workout';
+import { SetOptionsSheet } from './set-options-sheet';
+
+interface WorkoutEditorProps extends Pick<EditorControls, 'edit' | 'live' | 'onTick'> {
+  draft: WorkoutDraft;
+  records?: readonly RecordSet[];
+  title: string;
+  actions: ReactNode;
+  above: ReactNode;
+  below?: ReactNode;
+  footer?: ReactNode;
+}
+
+/** The screen on which a workout is logged, and later edited. */
+export function WorkoutEditor(props: WorkoutEditorProps) {
+  const { draft, edit, live, onTick, records, title, actions, above, below, footer } = props;
+  const [field, selectField] = useState<FieldAddress>();
+  const [optionsFor, showSetOptions] = useState<SetAddress>();
+  const controls: EditorControls = { edit, live, onTick, selectField, showSetOptions };
+
+  const add = () =>
+    pickExercises({
+      onPick: (names) => edit((current) => addExercises(current, names, trainingLog())),
+    });
+
+  return (
+    <Screen
+      title={title}
+      width="form"
+      actions={actions}
+      footer={
+        (field || footer) && (
+          <Column>
+            {footer}
+            {field && <KeypadBar draft={draft} at={field} controls={controls} />}
+          </Column>
+        )
+      }
+    >
+      {above}
+      {draft.exercises.map((exercise, index) => (
+        <ExerciseBlock
+          key={exercise.key}
+          exercise={exercise}
+          index={index}
+          recordKey={records?.find(({ exerciseKey }) => exerciseKey === exercise.key)?.setKey}
+          controls={controls}
+        />
+      ))}
+      {draft.exercises.length ? (
+        <Inline>
+          <Button grow kind="secondary" icon="add" label="Add exercise" onPress={add} />
+          <ReorderButton
+            subject="exercises"
+            items={draft.exercises}
+            onMove={(from, to) => edit((current) => moveExercise(current, from, to))}
+          />
+        </Inline>
+      ) : (
+        <EmptyState
+          icon="barbell-outline"
+          title="What are you training?"
+          message="Add an exercise, then tick off each set as you go."
+          action={{ label: 'Add exercise', onPress: add }}
+        />
+      )}
+      {below}
+      {optionsFor && (
+        <SetOptionsSheet
+          draft={draft}
+          at={optionsFor}
+          controls={controls}
+          onClose={() => showSetOptions(undefined)}
+        />
+      )}
+    </Screen>
+  );
+}
