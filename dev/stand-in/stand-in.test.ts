@@ -8,9 +8,9 @@ import { standInAi } from '.';
 const { signal } = new AbortController();
 
 test.each([
-  ['Why 68?', /scored 68.*Depth cost 32 points, on rep 1\..*Not seen.*knee tracking/s],
+  ['Why 68?', /scored 68.*Depth cost 32 points, on rep 1\..*Not seen.*Knee tracking/s],
   ['What should I fix first?', /Sit down between your heels.*Goblet Squat 3 × 8/s],
-  ['What changed since last time?', /scored 88, and this one 68.*Slipped: depth/s],
+  ['What changed since last time?', /scored 88, and this one 68.*Slipped: “Depth”/s],
   ['What could the camera not see?', /Film from the front.*bracing/s],
   ['My knee hurts', REFERRAL],
 ])('"%s" is answered from the analysis, and signed', async (question, expected) => {

@@ -19,7 +19,7 @@ export async function speak(text: string, signal: AbortSignal): Promise<Uint8Arr
   const cwd = await mkdtemp(join(tmpdir(), 'midfoot-voice-'));
   try {
     // From a file, so that nothing in the text is read as filter syntax.
-    await writeFile(join(cwd, 'script'), text.replaceAll('°', ' degrees'));
+    await writeFile(join(cwd, 'script'), text.replaceAll('°', ' degrees').replace(/[“”]/g, ''));
     const command = '-v error -f lavfi -i flite=textfile=script:voice=rms -b:a 48k -f mp3 -';
     return (await run('ffmpeg', command.split(' '), { cwd, signal, encoding: 'buffer' })).stdout;
   } finally {

@@ -10,7 +10,7 @@ export const signed = (...paragraphs: Sentence[]) =>
 export const sentence = (text: string) => (/[.!?]$/.test(text) ? text : `${text}.`);
 
 export const titlesOf = (checks: { title: string }[]) =>
-  listOf(checks.map(({ title }) => title.toLowerCase()));
+  listOf(checks.map(({ title }) => `“${title}”`));
 
 export const repsNamed = (reps: number[]) =>
   `${reps.length === 1 ? 'rep' : 'reps'} ${listOf(reps.map(String))}`;

@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { RecordStore, UserDatabase } from '@midfoot/api';
 import { REFERRAL } from '@midfoot/api/ai';
 import { createProviderAi, readAiSettings } from '@midfoot/api/ai-provider';
 import { adviseLifter, scoreTracks } from '@midfoot/motion';
@@ -7,6 +6,7 @@ import { SINGLETON_ID } from '@midfoot/shared';
 import sharp from 'sharp';
 import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
 import { drawnTracks } from '../../dev/drawn-lifter';
+import { storeAsServer } from '../api/store-as-server';
 import { startTestServer } from '../support';
 import {
   completion,
@@ -79,10 +79,7 @@ function seedAnalysis(date, set = {}, fields = {}) {
     ...adviseLifter(measurement, { liftType: lift, level: 'advanced' }),
     ...fields,
   };
-  const { app } = server.api;
-  return app
-    .get(UserDatabase)
-    .write(lifter.userId, (scope) => app.get(RecordStore).save(scope, 'formAnalysis', analysis));
+  return storeAsServer(server, lifter, 'formAnalysis', analysis);
 }
 
 const SHALLOW = { faults: { shortRange: 0.8 } };

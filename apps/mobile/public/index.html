@@ -22,6 +22,10 @@
         overflow: hidden;
         background: #f4f4f6;
       }
+      /* A multiline field grows with its text, as it does on a phone. */
+      textarea {
+        field-sizing: content;
+      }
       @media (prefers-color-scheme: dark) {
         body {
           background: #000;

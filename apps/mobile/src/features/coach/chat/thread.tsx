@@ -1,7 +1,7 @@
 import type { FormAnalysis } from '@midfoot/shared';
 import { useRef } from 'react';
 import type { ScrollView } from 'react-native';
-import { Column, Scroll } from '@/components';
+import { Column, Divider, Scroll } from '@/components';
 import { space } from '@/theme';
 import { TypingIndicator } from '../typing-indicator';
 import { Message } from './message';
@@ -23,7 +23,8 @@ export function Thread({ analysis, thread, answering }: ThreadProps) {
   const latest = Math.max(0, thread.map(({ role }) => role).lastIndexOf('user'));
   const messages = thread.map((said) => <Message key={said.id} said={said} analysis={analysis} />);
   return (
-    <Column grow onLayout={showLatest}>
+    <Column grow gap="none" onLayout={showLatest}>
+      <Divider />
       <Scroll ref={scroll}>
         {messages.slice(0, latest)}
         <Column
