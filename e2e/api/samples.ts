@@ -24,6 +24,21 @@ export const benchWorkout = (date: string, weightKg: number, reps = 5) => ({
 
 export const PDF = new TextEncoder().encode('%PDF-1.4\n0123456789\n%%EOF\n');
 
+export const pdfOf = (megabytes: number) => Buffer.concat([PDF], megabytes * 1024 ** 2);
+
+/** 64 × 96, its top third red and the rest blue. */
+export const HEIC = Buffer.from(
+  [
+    'AAAAHGZ0eXBoZWljAAAAAG1pZjFoZWljbWlhZgAAAT9tZXRhAAAAAAAAACFoZGxyAAAAAAAAAABwaWN0AAAAAAAA',
+    'AAAAAAAAAAAAAA5waXRtAAAAAAABAAAAImlsb2MAAAAAREAAAQABAAAAAAFjAAEAAAAAAAAAKAAAACNpaW5mAAAA',
+    'AAABAAAAFWluZmUCAAAAAAEAAGh2YzEAAAAAv2lwcnAAAAChaXBjbwAAAHVodmNDAQNwAAAAAAAAAAAAHvAA/P34',
+    '+AAADwMgAAEAGEABDAH//wNwAAADAJAAAAMAAAMAHroCQCEAAQAoQgEBA3AAAAMAkAAAAwAAAwAeoCCBhZbqSSmu',
+    'bAgAAAMACAAAAwAIQCIAAQAHRAHBcrAiQAAAABRpc3BlAAAAAAAAAEAAAABgAAAAEHBpeGkAAAAAAwgICAAAABZp',
+    'cG1hAAAAAAAAAAEAAQOBAoMAAAAwbWRhdAAAACQoAa9Y+Q6SX//znd//lp+Q+xF1Dhv/6/OjP27NN/xgXQxkVuA=',
+  ].join(''),
+  'base64',
+);
+
 export const plainPicture = (width = 64, height = 48) =>
   sharp({ create: { width, height, channels: 3, background: 'teal' } });
 

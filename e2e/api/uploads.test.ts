@@ -7,20 +7,7 @@ import { Scratch } from '../../apps/api/src/media/scratch';
 import { emptyRoomClip } from '../../dev/drawn-lifter';
 import { startTestServer, uploadForm } from '../support';
 import { openUpload } from './open-upload';
-import { PATIENCE, PDF, plainPicture } from './samples';
-
-/** 64 × 96, its top third red and the rest blue. */
-const HEIC = Buffer.from(
-  [
-    'AAAAHGZ0eXBoZWljAAAAAG1pZjFoZWljbWlhZgAAAT9tZXRhAAAAAAAAACFoZGxyAAAAAAAAAABwaWN0AAAAAAAA',
-    'AAAAAAAAAAAAAA5waXRtAAAAAAABAAAAImlsb2MAAAAAREAAAQABAAAAAAFjAAEAAAAAAAAAKAAAACNpaW5mAAAA',
-    'AAABAAAAFWluZmUCAAAAAAEAAGh2YzEAAAAAv2lwcnAAAAChaXBjbwAAAHVodmNDAQNwAAAAAAAAAAAAHvAA/P34',
-    '+AAADwMgAAEAGEABDAH//wNwAAADAJAAAAMAAAMAHroCQCEAAQAoQgEBA3AAAAMAkAAAAwAAAwAeoCCBhZbqSSmu',
-    'bAgAAAMACAAAAwAIQCIAAQAHRAHBcrAiQAAAABRpc3BlAAAAAAAAAEAAAABgAAAAEHBpeGkAAAAAAwgICAAAABZp',
-    'cG1hAAAAAAAAAAEAAQOBAoMAAAAwbWRhdAAAACQoAa9Y+Q6SX//znd//lp+Q+xF1Dhv/6/OjP27NN/xgXQxkVuA=',
-  ].join(''),
-  'base64',
-);
+import { HEIC, PATIENCE, PDF, pdfOf, plainPicture } from './samples';
 
 let server, lifter;
 beforeAll(async () => {
@@ -33,7 +20,6 @@ const download = async (path) => (await lifter.fetch('GET', `/media/${path}`)).a
 const scratchFiles = async () =>
   (await server.filesOnDisk()).filter((file) => file.includes('scratch/'));
 const firstPart = (bytes) => bytes.subarray(0, bytes.length * 0.8);
-const pdfOf = (megabytes) => Buffer.concat([PDF], megabytes * 1024 ** 2);
 
 describe('photos', () => {
   test.each(['jpeg', 'png', 'webp'])(

@@ -18,6 +18,8 @@ export interface WriteScope extends ReadScope {
 /** Keep the work short: it holds a connection. Never open one transaction inside another. */
 @Injectable()
 export class UserDatabase {
+  private readonly lastWrites = new Map<string, Promise<unknown>>();
+
   constructor(@Inject(SYSTEM_DATABASE) private readonly db: SystemDatabase) {}
 
   read<Result>(userId: string, work: (scope: ReadScope) => PromiseLike<Result>): Promise<Result> {
@@ -26,7 +28,7 @@ export class UserDatabase {
 
   /** Throws a 401 once the account's deletion has begun, so nothing in flight puts data back. */
   write<Result>(userId: string, work: (scope: WriteScope) => PromiseLike<Result>): Promise<Result> {
-    return this.transaction(userId, 'read write', async (scope) => {
+    return this.inTurn(userId, async (scope) => {
       const { rowCount } = await scope.tx.$client.query(
         'select from users where id = $1 and deleting_since is null for no key update',
         [userId],
@@ -39,6 +41,16 @@ export class UserDatabase {
   /** For a slow change to rows that exist already, which must not hold up the lifter's writes. */
   update<Result>(userId: string, work: (scope: ReadScope) => PromiseLike<Result>): Promise<Result> {
     return this.transaction(userId, 'read write', work);
+  }
+
+  // Waiting here and not at the lock keeps one lifter's burst from holding every connection.
+  private inTurn<Result>(userId: string, work: (scope: ReadScope) => Promise<Result>) {
+    const begin = () => this.transaction(userId, 'read write', work);
+    const write = this.lastWrites.get(userId)?.then(begin, begin) ?? begin();
+    this.lastWrites.set(userId, write);
+    return write.finally(() => {
+      if (this.lastWrites.get(userId) === write) this.lastWrites.delete(userId);
+    });
   }
 
   private async transaction<Result>(

@@ -11,15 +11,16 @@ export async function runProcess(start: () => Promise<Running>): Promise<void> {
   const log = createLog('error');
   process.on('unhandledRejection', (err) => log.error({ err }, 'Unhandled rejection'));
 
+  const stopped = new Promise<void>((resolve) => {
+    // A forked worker also stops when its parent has gone.
+    for (const event of ['SIGINT', 'SIGTERM', 'disconnect']) process.on(event, () => resolve());
+    if (process.connected === false) resolve();
+  });
+
   try {
-    const running = await start();
-    await new Promise((resolve) => {
-      process.on('SIGINT', resolve).on('SIGTERM', resolve);
-      // A forked worker also stops when its parent has gone.
-      process.on('disconnect', resolve);
-      if (process.connected === false) resolve(undefined);
-    });
-    await running.close();
+    const running = await Promise.race([start(), stopped]);
+    await stopped;
+    await running?.close();
     process.exit();
   } catch (error) {
     console.error(error instanceof SetupError ? error.message : error);

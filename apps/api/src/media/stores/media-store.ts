@@ -15,7 +15,7 @@ export interface FileKey {
 export interface MediaStore {
   /** Throws a `SetupError` if the store cannot be used. */
   check(): Promise<void>;
-  /** Takes over a scratch file. Once this resolves, the bytes outlast a power cut. */
+  /** Takes over a scratch file. It resolves once the bytes are on durable storage. */
   put(key: FileKey, scratchFile: string): Promise<void>;
   /** Throws a 404 for a file that is not there. */
   read(key: FileKey, range?: ByteRange): Promise<Readable>;
