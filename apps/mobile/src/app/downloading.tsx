@@ -1,1 +1,0 @@
-export { FirstDownloadScreen as default } from '@/features/account/first-download-screen';
