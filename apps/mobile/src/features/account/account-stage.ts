@@ -3,12 +3,12 @@ import { queryClient, restoreSession, useSession } from '@/api';
 import { clearToasts, useDialogQueue } from '@/components';
 import { getProfile, keepSynced, loadAccountData, useAccountData, type AccountData } from '@/sync';
 
-type AccountStage = 'starting' | 'signed-out' | 'downloading' | 'onboarding' | 'ready';
+type AccountStage = 'starting' | 'signed-out' | 'onboarding' | 'signed-in';
 
 function stageOf({ data }: { data?: AccountData }): AccountStage {
   if (!data) return 'signed-out';
-  if (!data.replica.position.caughtUp) return 'downloading';
-  return getProfile() ? 'ready' : 'onboarding';
+  // Until the first download ends, a profile may still be on its way.
+  return data.replica.position.caughtUp && !getProfile() ? 'onboarding' : 'signed-in';
 }
 
 async function resumeStoredSession() {

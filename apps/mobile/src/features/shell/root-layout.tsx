@@ -31,15 +31,12 @@ export function RootLayout() {
       <ThemeProvider value={{ ...base, colors: { ...base.colors, background: palette.page } }}>
         <StatusBar style="auto" />
         <Stack screenOptions={{ headerShown: false, animation: 'fade' }}>
-          <Stack.Protected guard={stage === 'ready'}>
+          <Stack.Protected guard={stage === 'signed-in'}>
             <Stack.Screen name="(app)" />
           </Stack.Protected>
           <Stack.Protected guard={stage === 'signed-out'}>
             <Stack.Screen name="sign-in" />
             <Stack.Screen name="sign-up" />
-          </Stack.Protected>
-          <Stack.Protected guard={stage === 'downloading'}>
-            <Stack.Screen name="downloading" />
           </Stack.Protected>
           <Stack.Protected guard={stage === 'onboarding'}>
             <Stack.Screen name="onboarding" />

@@ -2,7 +2,9 @@ import { Stack } from 'expo-router';
 import { View } from 'react-native';
 import { FormCheckWatcher } from '@/features/form-check/form-check-watcher';
 import { BadgeAnnouncer } from '@/features/rewards/badge-announcer';
+import { FirstDownloadScreen } from '@/features/account/first-download-screen';
 import { useReducedMotion } from '@/platform/reduced-motion';
+import { useAccountData } from '@/sync';
 import { themedStyles, useFits } from '@/theme';
 import { SideRail } from './side-rail';
 import { StorageAlert } from './storage-alert';
@@ -11,6 +13,8 @@ export function SignedInLayout() {
   const styles = useStyles();
   const hasRail = useFits('rail');
   const animation = useReducedMotion() ? 'none' : 'default';
+  const downloaded = useAccountData(({ data }) => data?.replica.position.caughtUp);
+  if (!downloaded) return <FirstDownloadScreen />;
   return (
     <View style={styles.window}>
       {hasRail && <SideRail />}

@@ -26,7 +26,13 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             style={styles.tab}
           >
             <Icon name={active ? activeIcon : icon} size={24} tone={tone} />
-            <Text kind="tiny" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.1}>
+            <Text
+              kind="tiny"
+              tone={tone}
+              numberOfLines={1}
+              allowFontScaling={false}
+              style={styles.label}
+            >
               {label}
             </Text>
           </Touchable>
@@ -59,11 +65,11 @@ const useStyles = themedStyles((palette) => ({
     backgroundColor: palette.page,
   },
   tab: {
-    flexGrow: 1,
-    minWidth: 56,
+    flex: 1,
     height: 58,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,
   },
+  label: { letterSpacing: -0.2 },
 }));

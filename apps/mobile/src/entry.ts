@@ -1,0 +1,2 @@
+import './configure-zod';
+import 'expo-router/entry';
