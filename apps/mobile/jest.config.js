@@ -3,14 +3,18 @@ const esModules = 'uuid|d3-|internmap|@shopify/flash-list';
 
 module.exports = {
   testTimeout: 120_000,
-  projects: ['ios', 'android'].map((platform) => ({
-    displayName: platform,
-    preset: `jest-expo/${platform}`,
-    moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
-    testMatch: ['<rootDir>/{src,test}/**/*.test.{ts,tsx}'],
-    setupFiles: ['<rootDir>/test/native-modules.tsx'],
-    transformIgnorePatterns: require(
-      `jest-expo/${platform}/jest-preset`,
-    ).transformIgnorePatterns.map((pattern) => pattern.replace('(?!(', `(?!(${esModules}|`)),
-  })),
+  projects: ['ios', 'android'].map((platform) => {
+    const preset = require(`jest-expo/${platform}/jest-preset`);
+    return {
+      displayName: platform,
+      preset: `jest-expo/${platform}`,
+      moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+      testMatch: ['<rootDir>/{src,test}/**/*.test.{ts,tsx}'],
+      setupFiles: ['<rootDir>/test/native-modules.tsx'],
+      transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+      transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
+        pattern.replace('(?!(', `(?!(${esModules}|`),
+      ),
+    };
+  }),
 };

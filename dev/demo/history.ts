@@ -27,7 +27,7 @@ const HISTORY_TYPES = [
 export type History = { [Type in (typeof HISTORY_TYPES)[number]]: RecordOf[Type][] };
 
 const GOALS: [text: string, doneDaysAgo?: number][] = [
-  ['Squat 120 kg', 86],
+  ['Squat 125 kg', 86],
   ['Run 10 km without stopping', 131],
   ['Bench 100 kg'],
   ['Deadlift 180 kg'],

@@ -28,9 +28,9 @@ export const PROGRAMME: ProgrammeDay[] = [
       lift('Bench Press', 4, 5, 80),
       lift('Barbell Row', 4, 8, 72),
       lift('Incline Dumbbell Bench Press', 3, 10, 30),
-      lift('Lateral Raise', 3, 15, 12),
-      lift('Barbell Curl', 2, 10, 36),
-      lift('Skull Crusher', 2, 10, 34),
+      lift('Lateral Raise', 4, 15, 12),
+      lift('Barbell Curl', 4, 10, 36),
+      lift('Skull Crusher', 3, 10, 34),
     ],
   },
   {
@@ -71,11 +71,11 @@ export const PROGRAMME: ProgrammeDay[] = [
     weekday: 6,
     label: 'Full body',
     exercises: [
-      lift('Front Squat', 4, 5, 80),
-      lift('Close-Grip Bench Press', 4, 8, 72),
-      lift('Lat Pulldown', 4, 10, 68),
+      lift('Front Squat', 3, 5, 80),
+      lift('Close-Grip Bench Press', 3, 8, 72),
+      lift('Lat Pulldown', 3, 10, 68),
       lift('Lying Leg Curl', 2, 15, 48),
-      lift('Ab Wheel', 4, 10, 0),
+      lift('Ab Wheel', 3, 10, 0),
     ],
   },
 ];

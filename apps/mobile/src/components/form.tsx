@@ -6,18 +6,21 @@ import { TextField, type TextFieldProps } from './fields';
 interface FormFieldProps<Values extends FieldValues, Parsed> extends TextFieldProps {
   control: Control<Values, unknown, Parsed>;
   name: FieldPath<Values>;
+  /** Another field whose problem typing here can solve. */
+  rechecks?: FieldPath<Values>;
 }
 
 /** A text field of a react-hook-form form, with the schema's message beside it. */
 export function FormField<Values extends FieldValues, Parsed>({
   control,
   name,
+  rechecks,
   ...rest
 }: FormFieldProps<Values, Parsed>) {
   const {
     field: { ref, value, onChange, onBlur },
     fieldState,
-  } = useController({ control, name });
+  } = useController({ control, name, rules: { deps: rechecks } });
   return (
     <TextField
       ref={ref}

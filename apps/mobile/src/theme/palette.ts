@@ -16,6 +16,8 @@ export interface Palette extends Record<Tone, string> {
   thumb: string;
   line: string;
   edge: string;
+  /** A chart's bars, but for the lit one. */
+  bar: string;
   scrim: string;
   tint: Record<StateTone, string>;
   /** From a light training day to a heavy one. */
@@ -32,6 +34,7 @@ export const darkPalette: Palette = {
   thumb: '#454545',
   line: '#292D2D',
   edge: '#3A4040',
+  bar: '#62686E',
   scrim: '#000000B8',
   ink: '#F5F7F8',
   soft: '#B8BEC5',
@@ -63,6 +66,7 @@ export const lightPalette: Palette = {
   thumb: '#FFFFFF',
   line: '#E2E2E8',
   edge: '#C9C9D2',
+  bar: '#B4B4BE',
   scrim: '#00000066',
   ink: '#111114',
   soft: '#52525C',

@@ -51,19 +51,19 @@ export const BADGE_RULES: Record<BadgeCode, BadgeRule> = {
   },
   'first-pr': {
     title: 'First PR',
-    howToEarn: 'Set a personal record on any lift.',
+    howToEarn: 'Set a record on any lift.',
     ...counting('personalRecord', 1),
   },
   'seven-day-streak': {
     title: '7-day streak',
-    howToEarn: 'Log a workout, cardio or a body entry seven days in a row.',
+    howToEarn: 'Log training or a body entry 7 days in a row.',
     target: STREAK_DAYS,
     reached: ({ pointEvents }, today) => currentStreak(pointEvents, today),
     earnedAt: ({ pointEvents }) => firstStreakOf(STREAK_DAYS, pointEvents)?.at,
   },
   'score-90': {
     title: 'Score of 90',
-    howToEarn: 'Score 90 or more on a form check.',
+    howToEarn: 'Reach 90 in a form check.',
     target: HIGH_SCORE,
     reached: ({ analyses = [] }) =>
       analyses.reduce((best, analysis) => Math.max(best, finalScore(analysis)), 0),

@@ -1,4 +1,4 @@
-import type { CardioEntry, Units } from '../contracts';
+import type { CardioEntry, Profile, Units } from '../contracts';
 import { chronologically, formatClock } from '../dates';
 import { distance, formatNumber } from '../units';
 import { byDate, weeklyTotals } from './series';
@@ -36,6 +36,9 @@ export const weeklyDistance = (
   to: string,
   units: Units,
 ) => weeklyTotals(entries, from, to, (entry) => distance.fromStored(entry.distanceKm ?? 0, units));
+
+export const isRunner = (profile: Profile | undefined) =>
+  profile?.disciplines.some((discipline) => /^run/i.test(discipline)) ?? false;
 
 /** A sprint would otherwise hold the best pace for good. */
 const SHORTEST_PACED_RUN_KM = 1;

@@ -19,6 +19,15 @@ const LARGEST_FIRST = Object.keys(STAPLES) as MuscleGroup[];
 const MOST_GROUPS_NAMED = 3;
 const WORKOUTS_RECALLED = 30;
 
+/** Enough to balance each group. A workout for many groups does half, and leaves half for later. */
+export const setsPerGroup = (groups: readonly MuscleGroup[]) =>
+  BALANCED_SETS.least / (groups.length > MOST_GROUPS_NAMED ? 2 : 1);
+
+function labelFor(groups: readonly MuscleGroup[]): string {
+  if (groups.length <= MOST_GROUPS_NAMED) return capitalize(listOf(groups));
+  return groups.includes('legs') ? 'Full body' : 'Upper body';
+}
+
 interface Lifter {
   level: Level;
   workouts: readonly Workout[];
@@ -34,16 +43,14 @@ export function workoutForGroups(groups: readonly MuscleGroup[], lifter: Lifter)
     .flatMap((workout) => workout.exercises)
     .map((exercise) => ({ ...exercise, reps: exercise.sets.filter(isCountedSet).at(-1)?.reps }));
   const ordered = LARGEST_FIRST.filter((group) => groups.includes(group));
-  const isBroad = ordered.length > MOST_GROUPS_NAMED;
 
   const exercises = ordered.map((group) => {
     const own = recent.find((one) => one.reps && muscleGroupsOf(one, custom).join() === group);
     return {
       name: own ? liftOf(own.name, custom).name : STAPLES[group][level === 'beginner' ? 0 : 1],
-      sets: isBroad ? BALANCED_SETS.least / 2 : BALANCED_SETS.least,
+      sets: setsPerGroup(groups),
       reps: String(own?.reps ?? 10),
     };
   });
-  const broadLabel = groups.includes('legs') ? 'Full body' : 'Upper body';
-  return { label: isBroad ? broadLabel : capitalize(listOf(groups)), exercises };
+  return { label: labelFor(groups), exercises };
 }

@@ -106,13 +106,15 @@ describe('suggestions', () => {
     expect(suggest([...benchDays(1, 3), warmupOnly])[0].rest).toBe(false);
   });
 
-  it('spread the neglected groups over the week ahead', () => {
-    const week = suggest([]);
-    expect(week).toHaveLength(8);
-    expect(week.slice(1, 4).map((day) => describeSuggestion(day).title)).toEqual([
-      'Biceps, triceps, core and legs',
-      'Legs',
-      'Rest day',
+  it('give a new lifter two full-body days a week, 48 hours apart', () => {
+    expect(suggest([]).map((day) => day.groups.length)).toEqual([7, 0, 7, 0, 0, 0, 0, 7]);
+  });
+
+  it('foresee the rest days of a schedule that has none', () => {
+    const week = suggest(benchDays(1), { schedule: Array(7).fill(legDay) });
+    expect(week.filter((day) => day.rest).map((day) => day.date)).toEqual([
+      '2024-03-16',
+      '2024-03-20',
     ]);
   });
 

@@ -5,13 +5,12 @@ import { capitalize, listOf } from '../units';
 import { liftOf, type CustomExercises } from './lifts';
 import { BALANCED_SETS, muscleStatus, muscleVolume } from './muscles';
 import { datedWithin } from './series';
+import { setsPerGroup } from './suggested-workout';
 import { digestWorkout, hasCountedSet } from './workouts';
 
 const HOUR_MS = 3_600_000;
 const RECOVERY_HOURS = 48;
 const DAYS_BEFORE_REST = [1, 2, 3];
-/** How many of a day's suggested groups the following days take as trained. */
-const GROUPS_PER_DAY = 3;
 
 export interface DaySuggestion {
   date: string;
@@ -33,6 +32,9 @@ export interface SuggestionInput {
   /** Monday to Sunday. */
   schedule?: readonly (Scheduled | undefined)[];
 }
+
+/** By the rule, or by the lifter's own schedule. */
+export const isRestDay = ({ rest, scheduled }: DaySuggestion) => rest || scheduled?.rest === true;
 
 /** A workout, logged or expected. */
 interface Session {
@@ -60,14 +62,14 @@ function dueGroups(sessions: readonly Session[], date: string, atMs: number): Mu
 
 /** What a lifter who follows the day's suggestion would train, or `null` for nothing. */
 function expectedVolume(day: DaySuggestion, custom?: CustomExercises): Session['volume'] | null {
-  if (day.trained || day.rest || day.scheduled?.rest) return null;
-  if (day.scheduled) {
+  if (day.trained || isRestDay(day)) return null;
+  if (day.scheduled?.day) {
     return day.scheduled.day.exercises.flatMap(({ name, sets }) =>
       (liftOf(name, custom).muscleGroups ?? []).map((group) => ({ group, sets })),
     );
   }
   if (!day.groups.length) return null;
-  return day.groups.slice(0, GROUPS_PER_DAY).map((group) => ({ group, sets: BALANCED_SETS.least }));
+  return day.groups.map((group) => ({ group, sets: setsPerGroup(day.groups) }));
 }
 
 /** Suggestions for today and the days after it. Each later day assumes the earlier are followed. */

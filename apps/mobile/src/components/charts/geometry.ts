@@ -1,13 +1,13 @@
 import { formatDay, formatNumber } from '@midfoot/shared';
 import { scaleLinear, scaleUtc } from 'd3-scale';
 
-export const PLOT = { height: 176, top: 10, bottom: 152, left: 38, right: 8 } as const;
+export const PLOT = { height: 176, top: 10, bottom: 152, left: 36, right: 8 } as const;
 
 export const VALUE_TICKS = 3;
 
 /** Half the width of the longest date label. */
-const LABEL_REACH = 19;
-const ROOM_PER_DATE_TICK = 85;
+const LABEL_REACH = 20;
+const ROOM_PER_DATE_TICK = 64;
 
 /** Places values between round figures. A near-flat series is not blown up into a cliff. */
 export function valueScale(values: readonly number[], ceiling = Infinity) {
@@ -31,7 +31,11 @@ export function timeAxis(from: string, to: string, width: number) {
   const byMonth = days.every((day) => day.endsWith('-01'));
   const patternFor = (day: string) =>
     !byMonth ? 'd MMM' : day.endsWith('-01-01') ? 'yyyy' : 'MMM';
+  const stride = Math.ceil(
+    (days.length * LABEL_REACH * 2) / Math.max(1, width - PLOT.left - PLOT.right),
+  );
   const ticks = days
+    .filter((_, index) => index % stride === 0)
     .map((day) => ({ x: xOf(day), label: formatDay(day, patternFor(day)) }))
     .filter(({ x }) => x < width - LABEL_REACH);
   return { xOf, ticks };

@@ -1,13 +1,16 @@
-import { countOf, formatDay, type DatedValue } from '@midfoot/shared';
+import { countOf, datedWithin, formatDay, type DatedValue } from '@midfoot/shared';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Circle, Line, Path } from 'react-native-svg';
-import { corner, space, typeScale, usePalette } from '@/theme';
+import { space, typeScale, usePalette } from '@/theme';
+import { Card } from '../card';
 import { Column } from '../layout';
+import { Segmented } from '../segmented';
 import { Text } from '../text';
 import { useWidth } from '../use-width';
 import { ChartFrame } from './chart-frame';
 import { dotsPath, linePath, nearestTo, PLOT, timeAxis, valueScale, type Spot } from './geometry';
+import type { ChartRange } from './use-range';
 
 export interface ChartPoint extends DatedValue {
   /** Drawn in gold. */
@@ -18,9 +21,9 @@ export interface ChartPoint extends DatedValue {
 
 interface TimeChartProps<Point> {
   label: string;
-  /** From the earliest, and all inside the range. */
-  points: readonly Point[];
-  range: { from: string; to: string };
+  /** From the earliest. */
+  series: readonly Point[];
+  range: ChartRange;
   /** With a trend, that is the line and the points lie around it. */
   trend?: readonly DatedValue[];
   /** From a stored value to the axis's unit. */
@@ -54,32 +57,49 @@ function Series({ spots, trend }: { spots: (Spot & { point: ChartPoint })[]; tre
       )}
       {trend && <Path d={dotsPath(solid, isSparse ? 2.5 : 1.5)} fill={palette.faint} />}
       <Path d={path} fill="none" stroke={palette.accent} strokeWidth={2} strokeLinejoin="round" />
-      {!trend && isSparse && <Path d={dotsPath(solid, 3)} fill={palette.accent} />}
+      {!trend && isSparse && !marked('isRecord') && (
+        <Path d={dotsPath(solid, 3)} fill={palette.accent} />
+      )}
       <Path d={marked('isRecord')} fill={palette.gold} />
-      <Path d={marked('estimated')} fill={palette.page} stroke={palette.soft} strokeWidth={1.5} />
+      <Path d={marked('estimated')} fill={palette.card} stroke={palette.soft} strokeWidth={1.5} />
     </>
   );
 }
 
 /** Values on a true time axis. The line above it reads out the touched one, or else the latest. */
-export function TimeChart<Point extends ChartPoint>(props: TimeChartProps<Point>) {
-  const palette = usePalette();
-  const [first] = props.points;
-  const last = props.points.at(-1);
-  return first && last ? (
-    <Plot {...props} first={first} last={last} />
-  ) : (
-    <View style={[styles.empty, { backgroundColor: palette.card }]}>
-      <Text tone="faint" centered>
-        Nothing in this range. Try a longer one.
-      </Text>
-    </View>
+export function TimeChart<Point extends ChartPoint>({
+  series,
+  trend,
+  ...rest
+}: TimeChartProps<Point>) {
+  const { from, to, picker } = rest.range;
+  const points = datedWithin(series, from, to);
+  const [first] = points;
+  const last = points.at(-1);
+  return (
+    <Card>
+      {first && last ? (
+        <Plot
+          {...rest}
+          {...{ first, last }}
+          series={points}
+          trend={trend && datedWithin(trend, from, to)}
+        />
+      ) : (
+        <Column justify="center" style={styles.empty}>
+          <Text tone="faint" centered>
+            Nothing in this range. Try a longer one.
+          </Text>
+        </Column>
+      )}
+      <Segmented {...picker} />
+    </Card>
   );
 }
 
 function Plot<Point extends ChartPoint>({
   label,
-  points,
+  series: points,
   first,
   last,
   range,
@@ -121,8 +141,8 @@ function Plot<Point extends ChartPoint>({
         <Circle
           cx={marker.x}
           cy={marker.y}
-          r={6.5}
-          fill="none"
+          r={4.5}
+          fill={shown.estimated ? palette.card : palette.ink}
           stroke={palette.ink}
           strokeWidth={1.5}
         />
@@ -132,10 +152,5 @@ function Plot<Point extends ChartPoint>({
 }
 
 const styles = StyleSheet.create({
-  empty: {
-    height: typeScale.small.lineHeight + space.sm + PLOT.height,
-    justifyContent: 'center',
-    padding: space.lg,
-    borderRadius: corner.card,
-  },
+  empty: { height: typeScale.small.lineHeight + space.sm + PLOT.height },
 });

@@ -30,7 +30,10 @@ export function useRange(series: readonly { date: string }[]) {
   const days = value === Infinity ? Math.max(MONTH, daysSince(series[0])) : value;
 
   return {
-    range: { from: shiftDay(to, 1 - days), to },
+    from: shiftDay(to, 1 - days),
+    to,
     picker: { label: 'Range', options: RANGES, value, onChange: setPicked },
   };
 }
+
+export type ChartRange = ReturnType<typeof useRange>;

@@ -60,7 +60,7 @@ export function WeekChart({ label, weeks, unit = '', decimals = 0 }: WeekChartPr
             width={barWidth}
             height={height}
             rx={Math.min(4, height / 2)}
-            fill={weeksAgo === litWeeksAgo ? palette.accent : palette.edge}
+            fill={weeksAgo === litWeeksAgo ? palette.accent : palette.bar}
           />
         ))}
       </ChartFrame>

@@ -75,6 +75,7 @@ function BodyEntryForm({ entry, others }: { entry?: BodyEntry; others: readonly 
         key={metric}
         control={control}
         name={`readings.${metric}`}
+        rechecks="readings.weight"
         label={capitalize(metric)}
         hint={last ? `Last: ${quantity.format(last, units)}` : undefined}
         suffix={quantity.unit(units)}

@@ -7,7 +7,7 @@ import {
   type Quantity,
 } from '@midfoot/shared';
 import type { ReactNode } from 'react';
-import { Column, Hero, Inline, NO_FIGURE, Segmented, Stat, Stats } from '@/components';
+import { Column, Hero, Inline, NO_FIGURE, Stat, Stats } from '@/components';
 import { TimeChart, useRange } from '@/components/charts';
 import { useUnits } from '@/sync';
 
@@ -20,7 +20,7 @@ interface BodyTrendProps {
 
 export function BodyTrend({ label, series, quantity, action }: BodyTrendProps) {
   const units = useUnits();
-  const { range, picker } = useRange(series);
+  const range = useRange(series);
   const points = datedWithin(series, range.from, range.to);
   const trend = trendOf(series);
 
@@ -38,13 +38,12 @@ export function BodyTrend({ label, series, quantity, action }: BodyTrendProps) {
         <>
           <TimeChart
             label={label}
-            points={points}
+            series={series}
             range={range}
-            trend={datedWithin(trend, range.from, range.to)}
+            trend={trend}
             toAxis={(value) => quantity.fromStored(value, units)}
             describe={({ value }) => quantity.format(value, units)}
           />
-          <Segmented {...picker} />
           <Stats>
             <Stat label="Trend" {...figure(trend.at(-1))} />
             <Stat label="Change" {...difference(changeOver(points), 1)} />

@@ -1,4 +1,4 @@
-import { describeDay, describeSuggestion, type DaySuggestion } from '@midfoot/shared';
+import { describeDay, describeSuggestion, isRestDay, type DaySuggestion } from '@midfoot/shared';
 import { router } from 'expo-router';
 import { Button, Inline, Row, Rows, Section, Text } from '@/components';
 import { CardioCard, WorkoutCard } from '@/features/log/log-cards';
@@ -9,11 +9,10 @@ import { StartTodayButton } from './start-today';
 
 function SuggestionRows({ suggestion }: { suggestion: DaySuggestion }) {
   const { title, reason, also } = describeSuggestion(suggestion);
-  const isRest = suggestion.rest || suggestion.scheduled?.rest;
   return (
     <Rows>
-      <Row icon={isRest ? 'moon' : 'barbell'} title={title} detail={reason} />
-      {also && <Row icon="add" title={also.title} detail={also.reason} />}
+      <Row icon={isRestDay(suggestion) ? 'moon' : 'barbell'} title={title} detail={reason} />
+      {also && <Row icon="body" title={also.title} detail={also.reason} />}
     </Rows>
   );
 }

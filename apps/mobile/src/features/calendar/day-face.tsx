@@ -1,11 +1,11 @@
-import type { DaySuggestion, MuscleGroup } from '@midfoot/shared';
+import { isRestDay, type DaySuggestion, type MuscleGroup } from '@midfoot/shared';
 import { View } from 'react-native';
 import { Icon, Inline, Text } from '@/components';
 import { corner, themedStyles, usePalette } from '@/theme';
 import type { CalendarDay } from './calendar-days';
 
 /** A day takes the next shade from each of these numbers of sets. */
-const SHADE_STEPS = [1, 8, 14, 20];
+const SHADE_STEPS = [1, 10, 16, 20];
 
 const SHORT_NAMES: Record<MuscleGroup, string> = {
   chest: 'Chest',
@@ -17,13 +17,25 @@ const SHORT_NAMES: Record<MuscleGroup, string> = {
   legs: 'Legs',
 };
 
-function SuggestionMark({ rest, groups, scheduled }: DaySuggestion) {
-  if (rest || scheduled?.rest) return <Icon name="moon" size={11} tone="faint" />;
-  const [group] = groups;
-  if (!group) return scheduled ? <Icon name="barbell" size={13} tone="accent" /> : null;
+function shortName(groups: readonly MuscleGroup[]): string {
+  const names = new Set(groups.map((group) => SHORT_NAMES[group]));
+  if (names.size > 1) return groups.includes('legs') ? 'Full' : 'Upper';
+  return [...names][0] ?? 'Free';
+}
+
+function SuggestionMark(suggestion: DaySuggestion) {
+  const styles = useStyles();
+  const { groups, scheduled } = suggestion;
+  if (isRestDay(suggestion)) return <Icon name="moon" size={11} tone="faint" />;
+  if (scheduled) return <Icon name="barbell" size={13} tone="accent" />;
   return (
-    <Text kind="tiny" tone="accent" numberOfLines={1} maxFontSizeMultiplier={1}>
-      {groups.length > 1 ? `${groups.length} due` : SHORT_NAMES[group]}
+    <Text
+      kind="tiny"
+      tone={groups[0] ? 'accent' : 'faint'}
+      maxFontSizeMultiplier={1}
+      style={styles.word}
+    >
+      {shortName(groups)}
     </Text>
   );
 }
@@ -48,13 +60,14 @@ export function DayFace({ date, isToday, sets, cardio, suggestion }: CalendarDay
       <Text kind="label" tone={tone} maxFontSizeMultiplier={1.2}>
         {Number(date.slice(8))}
       </Text>
-      <View style={styles.mark}>
-        {cardio.length ? (
+      <Inline gap="none" style={styles.mark}>
+        {sets > 0 && <Icon name="checkmark" size={13} tone={tone} />}
+        {cardio.length > 0 ? (
           <Icon name="pulse" size={13} tone={tone} />
         ) : (
           ahead && <SuggestionMark {...ahead} />
         )}
-      </View>
+      </Inline>
     </View>
   );
 }
@@ -94,6 +107,7 @@ const useStyles = themedStyles((palette) => ({
   cardio: { backgroundColor: palette.field },
   suggested: { borderWidth: 1, borderStyle: 'dashed', borderColor: palette.edge },
   today: { borderStyle: 'solid', borderColor: palette.accent },
-  mark: { justifyContent: 'center' },
+  mark: { height: 14 },
+  word: { fontSize: 10 },
   swatch: { width: 8, height: 8, borderRadius: 2 },
 }));

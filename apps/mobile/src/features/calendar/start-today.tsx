@@ -1,4 +1,4 @@
-import { workoutForGroups, type DaySuggestion } from '@midfoot/shared';
+import { isRestDay, workoutForGroups, type DaySuggestion } from '@midfoot/shared';
 import { Button } from '@/components';
 import { showOpenWorkout, startWorkout, useHasOpenWorkout } from '@/features/workout/open-workout';
 import { useProfile, useRecords } from '@/sync';
@@ -18,10 +18,10 @@ export function StartTodayButton({ suggestion }: { suggestion: DaySuggestion }) 
     return <Button icon="play" label="Resume workout" onPress={showOpenWorkout} />;
   }
   if (suggestion.trained) {
-    return <Button kind="secondary" label="Start another workout" onPress={() => startWorkout()} />;
+    return <Button kind="secondary" label="Train again" onPress={() => startWorkout()} />;
   }
   const start = () => startWorkout({ planDay });
-  return suggestion.rest || suggestion.scheduled?.rest ? (
+  return isRestDay(suggestion) ? (
     <Button kind="secondary" label="Train anyway" onPress={start} />
   ) : (
     <Button icon="play" label="Start workout" onPress={start} />

@@ -1,4 +1,4 @@
-import { describeDay, goalDoneOn, type Goal } from '@midfoot/shared';
+import { describeDay, goalDoneOn, POINT_RULES, type Goal } from '@midfoot/shared';
 import { useState } from 'react';
 import {
   Button,
@@ -61,7 +61,11 @@ export function GoalChecklist({ most }: { most: number }) {
           <CheckRow
             key={goal.id}
             title={goal.text}
-            detail={goal.done ? describeDay(goalDoneOn(goal), day) : undefined}
+            detail={
+              goal.done
+                ? `${describeDay(goalDoneOn(goal), day)} · +${POINT_RULES.goal.points} points`
+                : undefined
+            }
             checked={goal.done}
             onChange={(checked) => tickGoal(goal, checked)}
             control={

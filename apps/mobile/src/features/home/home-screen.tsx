@@ -44,7 +44,7 @@ export function HomeScreen() {
             <Row
               icon="book-outline"
               title="Report"
-              detail="Your training as a book to print"
+              detail="Your training, as a book"
               onPress={() => router.navigate('/report')}
             />
           </Rows>

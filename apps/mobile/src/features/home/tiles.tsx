@@ -11,6 +11,7 @@ import {
 import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 import { Card, Column, Icon, Inline, Text, type IconName } from '@/components';
+import { scoreTone } from '@/features/form-check/score-gauge';
 import { useBadges, usePointEvents } from '@/features/rewards/use-rewards';
 import { useToday } from '@/platform/today';
 import { useRecords } from '@/sync';
@@ -81,6 +82,7 @@ export function FormScoreTile() {
   return (
     <Tile
       {...tile}
+      tone={scoreTone(latest.value)}
       value={String(latest.value)}
       unit={latest.estimated ? 'AI estimate' : scoreBand(latest.value)}
       detail={`${LIFT_LABELS[latest.liftType]} · ${describeDay(latest.date, today)}`}

@@ -3,16 +3,19 @@ import {
   datedWithin,
   describeSuggestion,
   formatDay,
+  isRestDay,
+  isRunner,
   trainingTotals,
   weight,
   type DaySuggestion,
 } from '@midfoot/shared';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { Column, Text } from '@/components';
+import { Button, Column, Inline, Text } from '@/components';
 import { StartTodayButton, useSuggestedWorkout } from '@/features/calendar/start-today';
 import { useSuggestions } from '@/features/calendar/use-suggestions';
 import { describePlanDay } from '@/features/plans/plan-days';
-import { useRecords, useUnits } from '@/sync';
+import { useProfile, useRecords, useUnits } from '@/sync';
 
 const LONGEST_HERO_TITLE = 16;
 
@@ -60,32 +63,38 @@ function Suggested({ suggestion }: { suggestion: DaySuggestion }) {
   const isFirst = useRecords('workout').length === 0;
   const workout = useSuggestedWorkout(suggestion);
   const { title, reason, also } = describeSuggestion(suggestion);
-  const isRest = suggestion.rest || suggestion.scheduled?.rest;
-  const shown = isRest ? undefined : workout;
+  const aside = also && !isFirst && (
+    <Text kind="small" tone="faint">
+      <Text kind="label" tone="soft">
+        {also.title}.
+      </Text>{' '}
+      {also.reason}
+    </Text>
+  );
+  if (!workout || isRestDay(suggestion)) return <Words {...{ title, reason }}>{aside}</Words>;
+
+  const size = describePlanDay(workout);
+  if (suggestion.scheduled)
+    return (
+      <Words title={title} reason={`Scheduled · ${size}`}>
+        {aside}
+      </Words>
+    );
 
   // A workout for many groups has a short name, so its reason lists them.
-  const listsGroups = shown && !suggestion.scheduled && shown.label !== title;
-  const why = listsGroups ? `${title} are due. ${reason}` : reason;
-  const welcome = 'A first workout for every muscle group. Change it as you like.';
-
+  const why = workout.label === title ? reason : `${title} are due. ${reason}`;
   return (
-    <Words title={shown?.label ?? title} reason={isFirst && listsGroups ? welcome : why}>
-      {shown?.exercises[0] && (
-        <Text kind="small" tone="faint">
-          {describePlanDay(shown)} · {shown.exercises[0].name} first
-        </Text>
-      )}
-      {also && !isFirst && (
-        <Text kind="small" tone="faint">
-          <Text kind="label">{also.title}.</Text> {also.reason}
-        </Text>
-      )}
+    <Words title={workout.label} reason={`Suggested · ${size}`}>
+      <Text kind="small" tone="faint">
+        {isFirst ? 'One exercise for each muscle group, to start you off.' : why}
+      </Text>
     </Words>
   );
 }
 
 export function TodaySummary() {
   const [today, tomorrow] = useSuggestions();
+  const runs = isRunner(useProfile());
   return (
     <Column role="group" aria-label="Today" gap="lg">
       <Column gap="xs">
@@ -98,7 +107,18 @@ export function TodaySummary() {
           <Suggested suggestion={today} />
         )}
       </Column>
-      <StartTodayButton suggestion={today} />
+      <Inline>
+        <Column grow>
+          <StartTodayButton suggestion={today} />
+        </Column>
+        {runs && (
+          <Button
+            kind="secondary"
+            label="Log a run"
+            onPress={() => router.navigate('/cardio/new')}
+          />
+        )}
+      </Inline>
     </Column>
   );
 }

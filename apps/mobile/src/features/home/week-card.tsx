@@ -9,9 +9,9 @@ export function WeekCard() {
   const monday = mondayOf(useToday());
   const days = useCalendarDays(monday, shiftDay(monday, 6));
   const active = days.filter((day) => day.sets || day.cardio.length).length;
-  const summary = `${countOf(active, 'active day')} this week`;
+  const summary = active ? `${countOf(active, 'active day')} this week` : 'See your week';
   return (
-    <Card aria-label={`Calendar: ${summary}`} onPress={() => router.navigate('/calendar')}>
+    <Card onPress={() => router.navigate('/calendar')}>
       <Inline gap="xs">
         <Inline grow wrap gap="xs" justify="space-between">
           <Text kind="caps" tone="faint">
@@ -23,7 +23,7 @@ export function WeekCard() {
         </Inline>
         <Icon name="chevron-forward" size={16} tone="faint" />
       </Inline>
-      <Inline gap="xs">
+      <Inline aria-hidden gap="xs">
         {days.map((day) => (
           <Column key={day.date} grow gap="xs">
             <Text kind="tiny" tone={day.isToday ? 'accent' : 'faint'} centered>

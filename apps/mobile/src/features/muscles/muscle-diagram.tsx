@@ -1,7 +1,7 @@
-import { capitalize, type MuscleGroup, type MuscleStatus, type MuscleWeek } from '@midfoot/shared';
+import { capitalize, type MuscleGroup, type MuscleWeek } from '@midfoot/shared';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import Body, { type Slug } from 'react-native-body-highlighter';
 import { Card, Column, Inline, Text } from '@/components';
+import { BodyFigure, type Slug } from '@/platform/body-figure';
 import { space, usePalette, type Palette } from '@/theme';
 
 const MUSCLES: Record<MuscleGroup, Slug[]> = {
@@ -19,10 +19,10 @@ const UNTRACKED: Slug[] = ['head', 'hair', 'neck', 'forearm', 'hands', 'knees', 
 const FIGURE_WIDTH = 200;
 
 // Neglected is hollow, so that it differs from overworked by more than its hue.
-const paints = (palette: Palette): Record<MuscleStatus, { fill: string; stroke: string }> => ({
-  neglected: { fill: palette.tint.caution, stroke: palette.caution },
-  balanced: { fill: palette.accent, stroke: palette.card },
-  overworked: { fill: palette.bad, stroke: palette.card },
+const paints = (palette: Palette) => ({
+  neglected: { fill: palette.tint.caution, stroke: palette.caution, strokeWidth: 7 },
+  balanced: { fill: palette.shades[2], stroke: palette.card, strokeWidth: 0 },
+  overworked: { fill: palette.bad, stroke: palette.card, strokeWidth: 0 },
 });
 
 interface MuscleDiagramProps {
@@ -36,7 +36,7 @@ export function MuscleDiagram({ week, onPress }: MuscleDiagramProps) {
   const paint = paints(palette);
   const parts = [
     ...week.flatMap(({ group, status }) =>
-      MUSCLES[group].map((slug) => ({ slug, styles: { ...paint[status], strokeWidth: 3 } })),
+      MUSCLES[group].map((slug) => ({ slug, styles: paint[status] })),
     ),
     ...UNTRACKED.map((slug) => ({ slug, color: palette.edge })),
   ];
@@ -57,7 +57,7 @@ export function MuscleDiagram({ week, onPress }: MuscleDiagramProps) {
       >
         {(['front', 'back'] as const).map((side) => (
           <Column key={side} gap="none" align="center">
-            <Body
+            <BodyFigure
               side={side}
               data={parts}
               border="none"

@@ -1,5 +1,4 @@
 import {
-  datedWithin,
   formScoresByLift,
   LIFT_LABELS,
   scoreBand,
@@ -8,24 +7,23 @@ import {
 } from '@midfoot/shared';
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { Chips, Row, Rows, Section, Segmented, Text } from '@/components';
+import { Chips, Row, Rows, Section, Text } from '@/components';
 import { TimeChart, useRange } from '@/components/charts';
 import { useRecords } from '@/sync';
 
 function ScoreChart({ liftType, scores }: { liftType: LiftType; scores: FormScore[] }) {
-  const { range, picker } = useRange(scores);
+  const range = useRange(scores);
   return (
     <>
       <TimeChart
         label={`${LIFT_LABELS[liftType]} form scores`}
-        points={datedWithin(scores, range.from, range.to)}
+        series={scores}
         range={range}
         ceiling={100}
         describe={({ value, estimated }) =>
           `${value}, ${estimated ? 'AI estimate' : scoreBand(value)}`
         }
       />
-      <Segmented {...picker} />
       {scores.some((score) => score.estimated) && (
         <Text kind="small" tone="faint">
           A hollow dot is an AI estimate, not a measured score.

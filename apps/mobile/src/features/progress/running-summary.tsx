@@ -2,12 +2,13 @@ import {
   describeDay,
   distance,
   formatPace,
+  isRunner,
   runningBests,
   weeklyDistance,
   type CardioEntry,
 } from '@midfoot/shared';
 import { router } from 'expo-router';
-import { Row, Rows, Section, Text } from '@/components';
+import { Card, Row, Rows, Section, Text } from '@/components';
 import { firstChartedMonday, WeekChart } from '@/components/charts';
 import { useToday } from '@/platform/today';
 import { useProfile, useRecords, useUnits } from '@/sync';
@@ -30,7 +31,9 @@ function RunningFigures({ runs }: { runs: readonly CardioEntry[] }) {
 
   return (
     <>
-      <WeekChart label="Distance" weeks={weeks} unit={distance.unit(units)} decimals={2} />
+      <Card>
+        <WeekChart label="Distance" weeks={weeks} unit={distance.unit(units)} decimals={2} />
+      </Card>
       <Rows>
         {longest &&
           best('Longest run', longest, describe(longest.distanceKm), formatPace(longest, units))}
@@ -46,8 +49,8 @@ export function RunningSummary() {
   const runs = useRecords('cardioEntry').filter(
     (entry) => entry.type === 'run' && entry.distanceKm,
   );
-  const isRunner = useProfile()?.disciplines.some((name) => /^run/i.test(name));
-  if (!runs.length && !isRunner) return null;
+  const profile = useProfile();
+  if (!runs.length && !isRunner(profile)) return null;
   return (
     <Section title="Running">
       {runs.length ? (

@@ -6,6 +6,8 @@ import { useUnits } from '@/sync';
 
 const DAYS_IN_GOLD = 14;
 
+const unbroken = (text: string) => text.replace(' ', '\u00A0');
+
 export const loadAndReps = (set: { weightKg: number; reps: number }, units: Units) =>
   `${weight.format(set.weightKg, units)} × ${set.reps}`;
 
@@ -14,7 +16,7 @@ export function LiftRow({ lift: { name, best, heaviestSingle } }: { lift: LiftHi
   const today = useToday();
   const isFresh = daysBetween(best.date, today) < DAYS_IN_GOLD;
   const single =
-    heaviestSingle && `Heaviest single ${weight.format(heaviestSingle.weightKg, units)}`;
+    heaviestSingle && `Heaviest single ${unbroken(weight.format(heaviestSingle.weightKg, units))}`;
   return (
     <Row
       title={name}

@@ -1,6 +1,5 @@
 import {
   countOf,
-  datedWithin,
   describeDay,
   liftKey,
   weight,
@@ -20,7 +19,6 @@ import {
   Rows,
   Screen,
   Section,
-  Segmented,
   Stat,
   Stats,
   Tag,
@@ -36,11 +34,8 @@ import { loadAndReps } from './lift-row';
 function LiftTrend({ lift: { name, sessions, best, heaviestSingle } }: { lift: LiftHistory }) {
   const units = useUnits();
   const today = useToday();
-  const { range, picker } = useRange(sessions);
-  const points = datedWithin(sessions, range.from, range.to).map((session) => ({
-    ...session,
-    value: session.est1RM,
-  }));
+  const range = useRange(sessions);
+  const series = sessions.map((session) => ({ ...session, value: session.est1RM }));
   const records = sessions.filter((session) => session.isRecord);
   const bestBefore = records.filter((record) => record.date < range.from).at(-1) ?? records[0];
 
@@ -53,14 +48,13 @@ function LiftTrend({ lift: { name, sessions, best, heaviestSingle } }: { lift: L
       </Hero>
       <TimeChart
         label={`Estimated 1RM for ${name}`}
-        points={points}
+        series={series}
         range={range}
         toAxis={(value) => weight.fromStored(value, units)}
         describe={(point) =>
           `${weight.format(point.value, units)} from ${loadAndReps(point, units)}`
         }
       />
-      <Segmented {...picker} />
       <Stats>
         <Stat
           label="Heaviest single"

@@ -1,0 +1,1 @@
+export { default as BodyFigure, type Slug } from 'react-native-body-highlighter';
