@@ -27,7 +27,7 @@ export function reviewLift({ lift }: LiftBrief): LiftReview {
       ? `${set} gave too little to measure, so ${FIXED_ESTIMATE} is a fixed estimate.`
       : paragraph(
           `${set} scored ${score}.`,
-          worst && `The most points, ${worst.pointsLost}, went on ${titlesOf([worst])}.`,
+          worst && `${titlesOf([worst])} cost the most: ${countOf(worst.pointsLost, 'point')}.`,
         );
   const suggestions = suggestionsFor(lift);
   return {

@@ -1,34 +1,25 @@
-import { adviseLifter, VideoError, type MotionEngine } from '@midfoot/motion';
+import { adviseLifter, type MotionEngine } from '@midfoot/motion';
 import { isPending, type FormAnalysis, type Measurement } from '@midfoot/shared';
 import { Inject, Injectable } from '@nestjs/common';
 import pLimit from 'p-limit';
-import { AI_CLIENT, AiError, type AiClient, type Picture } from '../../ai';
-import { ApiError, isSessionRefused } from '../../http/api-error';
+import { AI_CLIENT, type AiClient, type Picture } from '../../ai';
 import type { JobContext } from '../../jobs/job-kind';
 import { LOG, type Log } from '../../log';
 import { MediaLibrary } from '../../media/media-library';
 import { ANALYSIS_LIMIT_SEC, MOST_TRIES, type Run } from '../jobs';
 import { failedWith, outcomeOf } from '../outcome';
+import { lastingFailure } from './lasting-failure';
 import { Runs } from './runs';
-import { OutOfTime, withinLimit } from './time-limit';
+import { withinLimit } from './time-limit';
 
 export const MOTION_ENGINE = Symbol('MotionEngine');
 
-const TOO_SLOW = `The analysis took longer than ${ANALYSIS_LIMIT_SEC} seconds. Try again.`;
 const GIVEN_UP = 'The server could not finish this analysis. Try again.';
 
 interface Measured {
   analysis: FormAnalysis;
   measurement: Measurement;
   keyFrames: Picture[];
-}
-
-/** What to tell the lifter, or nothing when the server is at fault and should try again itself. */
-function reasonFor(error: unknown): string | undefined {
-  if (error instanceof OutOfTime) return TOO_SLOW;
-  if (error instanceof AiError || error instanceof VideoError) return error.message;
-  if (!(error instanceof ApiError) || isSessionRefused(error)) return undefined;
-  return error.status === 404 ? 'The video has been deleted. Upload it again.' : error.message;
 }
 
 /** Takes an analysis from `queued` to `done` or `failed`. */
@@ -55,7 +46,7 @@ export class Analyzer {
         if (measured) await this.review(run, measured, signal);
       });
     } catch (err) {
-      const reason = reasonFor(err);
+      const reason = lastingFailure(err);
       if (!reason) throw err;
       this.log.warn({ err }, 'An analysis failed');
       await this.fail(run, reason);

@@ -7,6 +7,7 @@ import type { JobContext } from '../../jobs/job-kind';
 import { LOG, type Log } from '../../log';
 import { MediaLibrary } from '../../media/media-library';
 import { MOST_TRIES, PLAYBACK_LIMIT_SEC, type Run } from '../jobs';
+import { lastingFailure } from './lasting-failure';
 import { Runs } from './runs';
 import { withinLimit } from './time-limit';
 
@@ -29,13 +30,14 @@ export class MediaFinisher {
   async finish(run: Run, { signal: shutdown, tries }: JobContext): Promise<void> {
     const analysis = await this.runs.read(run, awaitsMedia);
     if (analysis && tries <= MOST_TRIES) {
-      const steps = [
+      const steps = await Promise.allSettled([
         analysis.playbackPath ?? this.addPlaybackCopy(run, analysis, shutdown),
         analysis.voiceoverPath ?? this.addVoiceover(run, analysis, shutdown),
-      ];
-      // Both end before either's failure has the job tried again.
-      await Promise.allSettled(steps);
-      await Promise.all(steps);
+      ]);
+      for (const { reason: err } of steps.filter((step) => step.status === 'rejected')) {
+        if (!lastingFailure(err)) throw err;
+        this.log.warn({ err }, 'An analysis goes without its playback copy or voiceover');
+      }
     }
     await this.runs.update(run, awaitsMedia, { mediaPending: false });
   }
@@ -52,10 +54,7 @@ export class MediaFinisher {
   private async addVoiceover(run: Run, { voiceoverText }: FormAnalysis, shutdown: AbortSignal) {
     const audio = await withinLimit(VOICEOVER_LIMIT_SEC, shutdown, (signal) =>
       this.ai.voiceover(voiceoverText, signal),
-    ).catch((err: unknown) => {
-      shutdown.throwIfAborted();
-      this.log.warn({ err }, 'A voiceover failed, so the app will read its text aloud');
-    });
+    );
     if (!audio) return;
     const voiceoverPath = await this.media.storeBytes(run.userId, 'mp3', audio);
     await this.runs.update(run, awaitsMedia, { voiceoverPath });

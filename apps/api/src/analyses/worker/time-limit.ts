@@ -1,4 +1,8 @@
-export class OutOfTime extends Error {}
+export class OutOfTime extends Error {
+  constructor(seconds: number) {
+    super(`This took longer than ${seconds} seconds. Try again.`);
+  }
+}
 
 /**
  * Gives `work` one signal, for the time limit and for a shutdown. Either ends the wait at once,
@@ -12,7 +16,7 @@ export async function withinLimit<Result>(
   shutdown.throwIfAborted();
   const limit = new AbortController();
   const signal = AbortSignal.any([shutdown, limit.signal]);
-  const clock = setTimeout(() => limit.abort(new OutOfTime()), seconds * 1000);
+  const clock = setTimeout(() => limit.abort(new OutOfTime(seconds)), seconds * 1000);
   try {
     return await new Promise((resolve, reject) => {
       signal.onabort = () => reject(signal.reason);

@@ -15,7 +15,7 @@ interface ComposerProps {
 
 export function Composer({ text, waiting, onType, onSend }: ComposerProps) {
   const styles = useStyles();
-  const left = CHAT_MAX_LENGTH - text.trim().length;
+  const left = CHAT_MAX_LENGTH - [...text.trim()].length;
   return (
     <Inline align="flex-start">
       <TextField
