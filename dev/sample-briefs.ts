@@ -2,7 +2,7 @@ import type { AiClient, Lifter, PhotoPair, ScoredLift } from '@midfoot/api/ai';
 import { CATALOGUE, compareMeasurements, type MeasuredCheck } from '@midfoot/shared';
 import sharp from 'sharp';
 import { cameraFor } from './drawn-lifter/camera';
-import { skeletonAt } from './drawn-lifter/postures';
+import { skeletonAt } from './drawn-lifter/animation';
 import { sceneSvg } from './drawn-lifter/scene';
 
 const lifter: Lifter = {

@@ -7,7 +7,7 @@ import { pipeline } from 'node:stream/promises';
 import { promisify } from 'node:util';
 import sharp from 'sharp';
 import { cameraFor, type Camera } from './camera';
-import { skeletonAt } from './postures';
+import { skeletonAt } from './animation';
 import { sceneSvg } from './scene';
 import type { DrawnSet } from './set';
 import { durationOf } from './timeline';

@@ -1,6 +1,6 @@
-import type { DrawnSet, Movement } from './set';
-import { ARM, BODY, skeletonOf, type Posture } from './skeleton';
-import { momentAt, type Moment } from './timeline';
+import type { Movement } from './set';
+import { ARM, BODY, type Posture } from './skeleton';
+import type { Moment } from './timeline';
 import { asin, cos, leaned, mix, sin } from './vectors';
 
 const MIDFOOT = 0.06;
@@ -8,6 +8,9 @@ const MIDFOOT = 0.06;
 /** Rises from 0 to 1 and back while `value` runs from `from` to `to`. */
 const swell = (value: number, from = 0, to = 1) =>
   value <= from || value >= to ? 0 : sin((180 * (value - from)) / (to - from));
+
+/** How folded the legs are, 1 to 0. They open fastest near the top, where that gains least height. */
+const foldAt = (height: number) => 1 - asin(height) / 90;
 
 /** The trunk lean that puts the shoulders this far ahead of the ankles. */
 const leanToReach = (ahead: number, shank: number, thigh: number) =>
@@ -25,13 +28,13 @@ function squatArms({ height, style }: Moment, trunk: number) {
 
 function squat(moment: Moment): Posture {
   const { height, lifting, style, fault } = moment;
-  const depth = mix(1 - 0.5 * fault('shortRange'), 0.24 * fault('softLockout'), height);
+  const depth = mix(0.33 * fault('softLockout'), 1 - 0.5 * fault('shortRange'), foldAt(height));
   const shoot = lifting ? fault('hipsFirst') * swell(height, 0, 0.85) : 0;
   const kneeTravel = style === 'lowBar' ? 22 : style === 'frontSquat' ? 42 : 33;
   const thigh = 102 * depth;
   const shank = kneeTravel * sin(90 * depth) * (1 - 0.8 * shoot);
-  const shoulderLead = style === 'frontSquat' ? 0 : 0.1 * depth;
-  const drift = 0.24 * fault('barForward') * depth + 0.03 * shoot;
+  const shoulderLead = (style === 'bodyweight' ? 0.12 : 0) * depth;
+  const drift = 0.32 * fault('barForward') * depth + 0.03 * shoot;
   const trunk = leanToReach(MIDFOOT - 0.02 + shoulderLead + drift, shank, thigh);
   const halfStance = style === 'wideStance' ? 0.36 : 0.2;
   const kneesOut = style === 'wideStance' ? 0.31 : 0.24;
@@ -47,7 +50,7 @@ function squat(moment: Moment): Posture {
 }
 
 function bench({ height, lifting, style, fault }: Moment): Posture {
-  const up = mix(0.55 * fault('shortRange'), 1 - 0.17 * fault('softLockout'), height);
+  const up = mix(0.55 * fault('shortRange'), 1 - 0.24 * fault('softLockout'), height);
   const thigh = 86 - (lifting ? 18 * fault('hipsUp') * swell(height) : 0);
   const chest = style === 'arch' ? 0.19 : 0.13;
   const grip = style === 'closeGrip' ? 0.02 : 0.15;
@@ -69,8 +72,8 @@ function bench({ height, lifting, style, fault }: Moment): Posture {
 }
 
 function deadlift({ height, lifting, style, fault }: Moment): Posture {
-  const hitch = lifting ? 0.5 * fault('hitch') * swell(height, 0.55, 1) : 0;
-  const down = mix(1, 0.3 * fault('softLockout'), height) + hitch;
+  const hitch = lifting ? 0.45 * fault('hitch') * swell(height, 0.7, 1) : 0;
+  const down = mix(0.3 * fault('softLockout'), 1, foldAt(height)) + hitch;
   const shoot = lifting ? fault('hipsFirst') * swell(height, 0, 0.7) : 0;
   const start =
     style === 'sumo'
@@ -78,9 +81,16 @@ function deadlift({ height, lifting, style, fault }: Moment): Posture {
       : style === 'romanian'
         ? { shank: 0, thigh: 32, trunk: 70 }
         : { shank: 14, thigh: 73, trunk: 63 };
-  const shank = start.shank * down ** 2 * (1 - shoot) + 8 * fault('softLockout') * height;
-  const thigh = start.thigh * down - 24 * shoot;
-  const trunk = start.trunk * sin(90 * down) + 30 * shoot - 30 * fault('leanBack') * height ** 4;
+  const sound = {
+    shank: start.shank * down ** 2 + 8 * fault('softLockout') * height,
+    thigh: start.thigh * down,
+    trunk: start.trunk * sin(90 * down) - 32 * fault('leanBack') * Math.min(1, 1.8 * height ** 8),
+  };
+  // When the legs straighten early, the shoulders stay as low as they would have been.
+  const shank = sound.shank * (1 - shoot);
+  const thigh = sound.thigh - 48 * shoot;
+  const hipLead = BODY.thigh * (cos(thigh) - cos(sound.thigh));
+  const trunk = shoot ? 90 - asin(cos(sound.trunk) - hipLead / BODY.trunk) : sound.trunk;
   const shoulder = BODY.shank * sin(shank) - BODY.thigh * sin(thigh) + BODY.trunk * sin(trunk);
   const bar = MIDFOOT + mix(0.03, 0.06, height) + 0.24 * fault('barForward') * (1 - height ** 3);
   const arm = ARM * (1 - 0.1 * fault('bentArms') * Math.min(1, 5 * height));
@@ -97,7 +107,7 @@ function deadlift({ height, lifting, style, fault }: Moment): Posture {
 }
 
 function ohp({ height, lifting, style, fault }: Moment): Posture {
-  const up = mix(0.55 * fault('shortRange'), 1 - 0.13 * fault('softLockout'), height);
+  const up = mix(0.55 * fault('shortRange'), 1 - 0.22 * fault('softLockout'), height);
   const dip = lifting && style === 'pushPress' ? 22 * swell(height, 0, 0.3) : 0;
   const finish = 0.3 * fault('finishForward');
   const ahead = mix(0.14, finish, up) + 0.32 * fault('barForward') * swell(height);
@@ -113,7 +123,7 @@ function ohp({ height, lifting, style, fault }: Moment): Posture {
 }
 
 function row({ height, throughSet, style, fault }: Moment): Posture {
-  const up = mix(0.26 * fault('softLockout'), 1 - 0.5 * fault('shortRange'), height);
+  const up = mix(0.26 * fault('softLockout'), 1 - 0.7 * fault('shortRange'), height);
   const hinge = style === 'pendlay' ? 85 : style === 'yates' ? 42 : 66;
   const trunk = hinge - 36 * fault('trunkSwing') * height - 30 * fault('creepingUp') * throughSet;
   const bend = 1 + fault('legDrive') * mix(0.6, -0.5, height);
@@ -149,7 +159,22 @@ const wave = ({ height }: Moment): Posture => ({
   emptyHanded: true,
 });
 
-const POSTURES: Record<Movement, (moment: Moment) => Posture> = {
+const STANDING: Posture = {
+  shank: 0,
+  thigh: 0,
+  trunk: 0,
+  wrist: [0.02, -ARM, 0.03],
+  elbowToward: [-1, 0, 0],
+  emptyHanded: true,
+};
+
+const walk = ({ atSec }: Moment): Posture => ({
+  ...STANDING,
+  walked: 0.5 * atSec - 1,
+  stride: 18 * sin(240 * atSec),
+});
+
+export const POSTURES: Record<Movement, (moment: Moment) => Posture> = {
   squat,
   bench,
   deadlift,
@@ -157,7 +182,11 @@ const POSTURES: Record<Movement, (moment: Moment) => Posture> = {
   row,
   curl,
   wave,
+  walk,
 };
 
-export const skeletonAt = (set: DrawnSet, atSec: number) =>
-  skeletonOf(POSTURES[set.lift](momentAt(set, atSec)));
+/** Before the set and after it, given the posture in which its reps begin. */
+export function restingPosture(lift: Movement, start: Posture): Posture {
+  if (lift === 'squat') return { ...start, shank: 22, thigh: 38, trunk: 15, walked: 0.5 };
+  return lift === 'bench' ? { ...start, wrist: [0.35, 0.12, 0] } : STANDING;
+}

@@ -1,7 +1,7 @@
 import type { CameraView } from '@midfoot/shared';
 
-/** `curl` and `wave` stand for an unlisted lift and for a person who is not lifting. */
-export type Movement = 'squat' | 'bench' | 'deadlift' | 'ohp' | 'row' | 'curl' | 'wave';
+/** `curl` stands for an unlisted lift; `wave` and `walk` for a person who is not lifting. */
+export type Movement = 'squat' | 'bench' | 'deadlift' | 'ohp' | 'row' | 'curl' | 'wave' | 'walk';
 
 export type Fault =
   | 'shortRange'
@@ -50,6 +50,8 @@ export interface DrawnSet {
   faults?: Partial<Record<Fault, number>>;
   /** The reps that show the faults, counted from 1. All of them unless given. */
   faultReps?: number[];
+  /** Also shows the lifter getting into position, and out of it afterwards. */
+  setUp?: boolean;
   /** Holds the last position until the clip is this long. */
   durationSec?: number;
 }

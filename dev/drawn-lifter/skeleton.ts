@@ -1,4 +1,4 @@
-import { dot, leaned, minus, plus, times, unit, type Vector } from './vectors';
+import { dot, leaned, minus, plus, sin, times, unit, type Vector } from './vectors';
 
 /** A lifter 1.78 m tall. */
 export const BODY = {
@@ -28,6 +28,9 @@ export interface Posture {
   elbowToward: Vector;
   halfStance?: number;
   halfKnees?: number;
+  /** How far forward the lifter has walked, and the degrees by which the right leg leads. */
+  walked?: number;
+  stride?: number;
   /** The hips and all above them, moved to the left. */
   shift?: number;
   /** How far the right hand trails below the left. */
@@ -70,14 +73,26 @@ function boneEnd(from: Vector, length: number, lean: number, left: number): Vect
 }
 
 export function skeletonOf(posture: Posture): Skeleton {
-  const { halfStance = 0.15, halfKnees = 0.13, shift = 0, lag = 0 } = posture;
+  const {
+    halfStance = 0.15,
+    halfKnees = 0.13,
+    shift = 0,
+    lag = 0,
+    walked = 0,
+    stride = 0,
+  } = posture;
   // Standing lifters keep their gaze up; on a bench the head lies in line.
   const headLean = posture.trunk * (posture.support === 'bench' ? 1 : 0.55);
 
   const spine = (side: number) => {
-    const ankle: Vector = [0, BODY.ankleHeight, side * halfStance];
-    const knee = boneEnd(ankle, BODY.shank, posture.shank, side * halfKnees);
-    const centredHip = boneEnd(knee, BODY.thigh, -posture.thigh, side * BODY.halfHips);
+    const swing = side * stride;
+    const ankle: Vector = [
+      walked - (BODY.shank + BODY.thigh) * sin(swing),
+      BODY.ankleHeight,
+      side * halfStance,
+    ];
+    const knee = boneEnd(ankle, BODY.shank, posture.shank + swing, side * halfKnees);
+    const centredHip = boneEnd(knee, BODY.thigh, swing - posture.thigh, side * BODY.halfHips);
     const hip = plus(centredHip, [0, 0, shift]);
     const neck = plus([hip[0], hip[1], shift], leaned([0, BODY.trunk, 0], posture.trunk));
     const head = plus(neck, leaned([0.025, 0.2, 0], (headLean + posture.trunk) / 2));

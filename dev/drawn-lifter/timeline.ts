@@ -2,6 +2,7 @@ import type { DrawnSet, Fault, Style } from './set';
 
 /** Where in a rep the lifter is. */
 export interface Moment {
+  atSec: number;
   /** 0 with the weight at its lowest, 1 at its highest. */
   height: number;
   lifting: boolean;
@@ -21,6 +22,10 @@ interface Stroke {
 
 const STILL_SEC = 0.8;
 const REST_SEC = 0.5;
+const IDLE_SEC = 1.5;
+const SET_UP_SEC = 1.2;
+
+const marginSec = ({ setUp }: DrawnSet) => (setUp ? IDLE_SEC + SET_UP_SEC + STILL_SEC : STILL_SEC);
 
 const startsAtTop = ({ lift, style }: DrawnSet) =>
   lift === 'squat' || lift === 'bench' || style === 'romanian';
@@ -32,7 +37,7 @@ const faultOn = ({ faults, faultReps }: DrawnSet, rep: number, name: Fault) =>
 export function strokesOf(set: DrawnSet): Stroke[] {
   const { reps = 3, style } = set;
   const strokes: Stroke[] = [];
-  let clock = STILL_SEC;
+  let clock = marginSec(set);
   for (let rep = 1; rep <= reps; rep++) {
     const cut = rep % 2 === 0 ? 0.42 * faultOn(set, rep, 'erratic') : 0;
     const liftingSec = style === 'grind' && rep === reps ? 3.5 : 1.1;
@@ -50,8 +55,19 @@ export function strokesOf(set: DrawnSet): Stroke[] {
   return strokes;
 }
 
+const lastRepEndSec = (set: DrawnSet) => strokesOf(set).at(-1)?.endSec ?? 3;
+
 export const durationOf = (set: DrawnSet) =>
-  Math.max(set.durationSec ?? 0, (strokesOf(set).at(-1)?.endSec ?? 3) + STILL_SEC);
+  Math.max(set.durationSec ?? 0, lastRepEndSec(set) + marginSec(set));
+
+const ease = (share: number) => (1 - Math.cos(Math.PI * Math.max(0, Math.min(1, share)))) / 2;
+
+/** 1 before the set-up begins and once the lifter has left the weight, 0 during the set. */
+export function outOfPosition(set: DrawnSet, atSec: number): number {
+  if (!set.setUp) return 0;
+  const awaySec = Math.max(IDLE_SEC + SET_UP_SEC - atSec, atSec - lastRepEndSec(set) - REST_SEC);
+  return ease(awaySec / SET_UP_SEC);
+}
 
 export function momentAt(set: DrawnSet, atSec: number): Moment {
   const strokes = strokesOf(set);
@@ -59,12 +75,12 @@ export function momentAt(set: DrawnSet, atSec: number): Moment {
   const { rep, startSec, endSec, from, to } = strokes.findLast(
     (stroke) => stroke.startSec <= atSec,
   ) ?? { rep: 1, startSec: 0, endSec: STILL_SEC, from: home, to: home };
-  const elapsed = Math.min(1, (atSec - startSec) / (endSec - startSec));
-  const eased = (1 - Math.cos(Math.PI * elapsed)) / 2;
+  const eased = ease((atSec - startSec) / (endSec - startSec));
   const repsDone = rep - 1 + (to === home && from !== home ? eased : 0);
   return {
+    atSec,
     height: from + (to - from) * eased,
-    lifting: to > from && elapsed < 1,
+    lifting: to > from && eased < 1,
     throughSet: Math.min(1, repsDone / Math.max(1, strokes.length / 2 - 1)),
     style: set.style,
     fault: (name) => faultOn(set, rep, name),

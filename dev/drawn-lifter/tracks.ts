@@ -1,6 +1,6 @@
 import type { Tracks } from '@midfoot/motion';
 import { alongBar, cameraFor, PLATE_DIAMETER, PLATE_FROM_CENTRE } from './camera';
-import { skeletonAt } from './postures';
+import { skeletonAt } from './animation';
 import type { DrawnSet } from './set';
 import type { Skeleton } from './skeleton';
 import { durationOf } from './timeline';

@@ -1,6 +1,7 @@
 import { maxIndex, minIndex } from 'd3-array';
+import { usual } from './body/figures';
 import type { Footage } from './body/footage';
-import { secondsOf, usual, type Rep } from './reps/rep';
+import { secondsOf, type Rep } from './reps/rep';
 import { strokeBetween, travelOf } from './reps/strokes';
 import { fillGaps, isSeen, stepsIn } from './series';
 

@@ -1,12 +1,17 @@
 import type { CameraView } from '@midfoot/shared';
-import { centreX, cmAcross } from './body/figures';
+import { centreX, cmAcross, usual } from './body/figures';
 import { BONES, jointOf, type Bone, type Pose } from './body/pose';
-import { phasesOf, usual, type Rep } from './reps/rep';
-import { mean, most, orElse } from './series';
+import { phasesOf, type Rep } from './reps/rep';
+import { mean, median, most, quantile } from './series';
 
 /** Between the joints, seen square on. */
 const SHOULDERS_CM = 36;
 const HIPS_CM = 22;
+/** About 27° from side-on. */
+const WIDEST_SIDE_VIEW = 0.45;
+/** Builds differ too much for width alone to tell square-on, so depth decides: about 15° off. */
+const NARROWEST_SQUARE_VIEW = 0.75;
+const DEEPEST_SQUARE_VIEW = 0.25;
 
 /** How much of the body's width shows: 0 from the side, 1 from the front. */
 const breadth = (pose: Pose) =>
@@ -22,26 +27,29 @@ function profile(poses: Pose[], bone: Bone): number {
   );
 }
 
-export function viewCues(poses: Pose[], reps: Rep[]) {
+export function cameraView(poses: Pose[], reps: Rep[]): CameraView {
   const phases = reps.map((rep) => phasesOf(rep, poses));
-  const lifting = phases.flatMap(({ wayUp }) => wayUp);
+  const lifting = phases.flatMap(({ wayUp, finish }) => [...wayUp, ...finish]);
+  // When unsure of the far side the model draws it on the near one, so the wider frames are truer.
+  const wide = quantile(lifting.map(breadth), 0.7);
+  if (!(wide >= WIDEST_SIDE_VIEW)) return 'side';
+
   const bottoms = phases.flatMap(({ bottom }) => bottom);
-  return {
-    wide: orElse(usual(lifting, breadth), 0),
-    deep: orElse(
-      most([profile(bottoms, 'thigh'), profile(bottoms, 'trunk'), profile(bottoms, 'upperArm')]),
-      0,
-    ),
-    facing: usual(
-      lifting,
-      (pose) => jointOf(pose, 'left', 'shoulder').x - jointOf(pose, 'right', 'shoulder').x,
-    ),
-  };
+  const deep = most([
+    profile(bottoms, 'thigh'),
+    profile(bottoms, 'trunk'),
+    profile(bottoms, 'upperArm'),
+  ]);
+  if (wide < NARROWEST_SQUARE_VIEW || deep > DEEPEST_SQUARE_VIEW) return 'oblique';
+  const leftOnRight = usual(
+    lifting,
+    (pose) => jointOf(pose, 'left', 'shoulder').x - jointOf(pose, 'right', 'shoulder').x,
+  );
+  return leftOnRight < 0 ? 'rear' : 'front';
 }
 
-export function cameraView(poses: Pose[], reps: Rep[]): CameraView {
-  const { wide, deep, facing } = viewCues(poses, reps);
-  if (wide < 0.48) return 'side';
-  if (wide < 0.75 || deep > 0.25) return 'oblique';
-  return facing < 0 ? 'rear' : 'front';
+/** False for a rep in which the lifter has turned, or the clip has cut to another angle. */
+export function sharesView(poses: Pose[], reps: Rep[]): boolean[] {
+  const breadths = reps.map((rep) => usual(phasesOf(rep, poses).wayUp, breadth));
+  return breadths.map((wide) => !(Math.abs(wide - median(breadths)) > 0.35));
 }

@@ -1,8 +1,15 @@
-import { JOINTS, listOf, roundTo, type CameraView, type MeasuredCheck } from '@midfoot/shared';
+import {
+  JOINTS,
+  listOf,
+  roundTo,
+  scoreBand,
+  type CameraView,
+  type MeasuredCheck,
+} from '@midfoot/shared';
 import { sort } from 'd3-array';
 import { jointIndex, SIDES } from './body/pose';
 import { asShown, type Verdict } from './judge';
-import { worseMajority } from './penalties';
+import { scoreAfter, worseMajority } from './penalties';
 import type { Check } from './rubrics/rubric';
 import { isSeen, least } from './series';
 
@@ -62,7 +69,9 @@ export function findingOf(
   const faultReps = failed
     ? reps.filter(({ severity }) => severity > 0).map(({ number }) => number)
     : [];
-  const isMajor = least(worseMajority(reps.map(({ severity }) => severity))) >= 1;
+  const isMajor =
+    scoreBand(scoreAfter([check.weight])) === 'fair' &&
+    least(worseMajority(reps.map(({ severity }) => severity))) >= 1;
   return {
     id,
     title,

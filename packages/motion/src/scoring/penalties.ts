@@ -5,15 +5,21 @@ import { clamp, isSeen, mean } from './series';
 export const severityOf = (value: number, limit: number, major: number) =>
   clamp((value - limit) / (major - limit), 0, 1) ** 1.3;
 
-/** The worse half of the reps, and one more when they split evenly: "most reps". */
-export const worseMajority = (severities: number[]) => {
+/** Worst first. One rep that alone was seen does not speak for a whole set. */
+function seenOf(severities: number[]): number[] {
   const seen = severities.filter(isSeen).sort((a, b) => b - a);
+  return seen.length === 1 && severities.length > 2 ? [...seen, 0] : seen;
+}
+
+/** The worse half of the reps, and one more when they split evenly: "most reps". */
+export function worseMajority(severities: number[]): number[] {
+  const seen = seenOf(severities);
   return seen.slice(0, Math.floor(seen.length / 2) + 1);
-};
+}
 
 /** A fault on most reps costs nearly as much as on all of them. On one rep of many it costs little. */
 export const setSeverity = (severities: number[]) =>
-  0.85 * mean(worseMajority(severities)) + 0.15 * mean(severities);
+  0.85 * mean(worseMajority(severities)) + 0.15 * mean(seenOf(severities));
 
 /** Each fault takes its share of what the others leave, so no number of them goes below 0. */
 export const scoreAfter = (penalties: number[]) =>

@@ -1,11 +1,11 @@
 import type { CameraView, LiftType } from '@midfoot/shared';
 import { platePxPerCm } from './bar-travel';
-import { cmAbove, cmApart, cmRightOf, type Figure } from './body/figures';
+import { cmApart, cmRightOf, usual, type Figure } from './body/figures';
 import type { Footage } from './body/footage';
-import { distance } from './body/geometry';
-import { BONES, HIDDEN, jointIndex, jointOf, SIDES, type Bone, type Pose } from './body/pose';
-import { cameraView } from './camera-view';
-import { phasesOf, usual, type Phases, type Rep } from './reps/rep';
+import { withoutMisplacedJoints, withoutSpotter, type BoneLengths } from './body/misplaced-joints';
+import { BONES, type Bone, type Pose } from './body/pose';
+import { cameraView, sharesView } from './camera-view';
+import { phasesOf, type Phases, type Rep } from './reps/rep';
 import { mean, quantile } from './series';
 
 export type SeenRep = Rep & Phases;
@@ -16,9 +16,9 @@ export interface SeenSet {
   /** 1 when the lifter faces the right of the picture, −1 the left. On a bench, where the feet are. */
   forward: number;
   /** This lifter's own bones, at their longest in the picture. */
-  boneCm: Record<'trunk' | 'thigh' | 'shank', number>;
+  boneCm: BoneLengths;
   platePxPerCm: number;
-  lastSec: number;
+  poses: Pose[];
   reps: SeenRep[];
 }
 
@@ -40,37 +40,9 @@ const FACING: Record<LiftType, Figure> = {
   other: kneesAhead,
 };
 
-/** A bone keeps its length. From the side it cannot even look much shorter. */
-function withoutMisplacedJoints(
-  pose: Pose,
-  { view, boneCm }: Pick<SeenSet, 'view' | 'boneCm'>,
-): Pose {
-  const joints = [...pose.joints];
-  for (const side of SIDES) {
-    for (const [bone, stray] of [
-      ['trunk', 'shoulder'],
-      ['thigh', 'knee'],
-      ['shank', 'ankle'],
-    ] as const) {
-      const [from, to] = BONES[bone].ends;
-      const share =
-        distance(jointOf(pose, side, from), jointOf(pose, side, to)) / pose.pxPerCm / boneCm[bone];
-      if (share > 1.3 || (view === 'side' && share < 0.62))
-        joints[jointIndex(side, stray)] = HIDDEN;
-    }
-  }
-  return { ...pose, joints };
-}
-
-/** Nobody sits up in the middle of a bench press: the model has slipped onto the spotter. */
-function withoutSpotter(poses: Pose[], lockouts: Pose[]): Pose[] {
-  const trunkRise: Figure = (pose) => cmAbove(pose, 'shoulder', 'hip');
-  const lying = usual(lockouts, trunkRise);
-  return poses.map((pose) => (trunkRise(pose) > lying + 22 ? { ...pose, joints: [] } : pose));
-}
-
 export function seenSet(footage: Footage, liftType: LiftType, reps: Rep[]): SeenSet {
   const view = cameraView(footage.guessed, reps);
+  const inView = sharesView(footage.guessed, reps);
   const guessed = reps.map((rep) => phasesOf(rep, footage.guessed));
   const moving = guessed.flatMap(({ wayUp, top }) => [...wayUp, ...top]);
   const lengthOf = (bone: Bone) => {
@@ -88,7 +60,7 @@ export function seenSet(footage: Footage, liftType: LiftType, reps: Rep[]): Seen
           guessed.flatMap(({ top }) => top),
         )
       : footage.seen;
-  const poses = lifter.map((pose) => withoutMisplacedJoints(pose, { view, boneCm }));
+  const poses = lifter.map((pose) => withoutMisplacedJoints(pose, boneCm, view === 'side'));
   return {
     view,
     forward:
@@ -100,7 +72,7 @@ export function seenSet(footage: Footage, liftType: LiftType, reps: Rep[]): Seen
         : 1,
     boneCm,
     platePxPerCm: platePxPerCm(footage),
-    lastSec: poses.at(-1)?.atSec ?? 0,
-    reps: reps.map((rep) => ({ ...rep, ...phasesOf(rep, poses) })),
+    poses,
+    reps: reps.map((rep, index) => ({ ...rep, ...phasesOf(rep, inView[index] ? poses : []) })),
   };
 }

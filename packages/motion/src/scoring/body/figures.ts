@@ -1,11 +1,13 @@
 // Figures read from one pose. Centimetres are scaled to the lifter, so that a limit means the same
 // for any height and any distance from the phone.
 import type { Point } from '../../tracks';
-import { isSeen } from '../series';
+import { isSeen, median } from '../series';
 import { angleAt, distance, tilt } from './geometry';
 import { jointOf, SIDES, type Part, type Pose, type Side } from './pose';
 
 export type Figure = (pose: Pose) => number;
+
+export const usual = (poses: readonly Pose[], figure: Figure) => median(poses.map(figure));
 
 /** A figure from whichever sides show its joints. The clearer side, the near one, counts for more. */
 export function eitherSide(pose: Pose, read: (joint: (part: Part) => Point) => number): number {
@@ -26,6 +28,16 @@ export function eitherSide(pose: Pose, read: (joint: (part: Part) => Point) => n
 
 export const cmAbove = (pose: Pose, upper: Part, lower: Part) =>
   eitherSide(pose, (joint) => joint(lower).y - joint(upper).y) / pose.pxPerCm;
+
+export const above =
+  (upper: Part, lower: Part): Figure =>
+  (pose) =>
+    cmAbove(pose, upper, lower);
+
+export const thighRise = above('hip', 'knee');
+export const trunkRise = above('shoulder', 'hip');
+export const handRise = above('wrist', 'shoulder');
+export const elbowRise = above('elbow', 'shoulder');
 
 export const cmAboveOn = (side: Side, pose: Pose, upper: Part, lower: Part) =>
   (jointOf(pose, side, lower).y - jointOf(pose, side, upper).y) / pose.pxPerCm;
@@ -61,3 +73,7 @@ export const elbowAngle = jointAngle('shoulder', 'elbow', 'wrist');
 /** Degrees from upright, positive to the right of the picture. */
 export const tiltOf = (pose: Pose, base: Part, top: Part) =>
   eitherSide(pose, (joint) => tilt(joint(base), joint(top)));
+
+/** The model's confidence in the clearer joint of a pair. */
+export const confidenceOf = (pose: Pose, part: Part) =>
+  Math.max(jointOf(pose, 'left', part).score, jointOf(pose, 'right', part).score);

@@ -12,12 +12,13 @@ import {
 } from '../series';
 import { withoutJumps, withSteadySides, type Sighting } from './clean-up';
 import { distance } from './geometry';
-import { BONES, HIDDEN, jointOf, SIDES, type Pose } from './pose';
+import { BONES, CLEAR, HIDDEN, jointOf, SIDES, type Pose } from './pose';
 
 /** Under this confidence a joint is noise. */
 const GUESSED = 0.15;
-/** From this confidence a joint may be judged. */
-const CLEAR = 0.3;
+
+/** Of a plate's radius. A joint nearer the rim than this is half in sight. */
+const COVERED_SHARE = 0.85;
 const JITTER_CM = 7;
 const LONGEST_GAP_SEC = 0.7;
 /** The model pins a joint that has left the picture to its edge. */
@@ -105,7 +106,7 @@ export function footageOf(tracks: Tracks): Footage {
     ...pose,
     joints: pose.joints.map((joint) => {
       // The model stays confident about a joint behind a plate.
-      const covered = distance(joint, pose.plate) < plateDiameterPx / 2;
+      const covered = distance(joint, pose.plate) < (COVERED_SHARE * plateDiameterPx) / 2;
       return joint.score >= CLEAR && inPicture(joint) && !covered ? joint : HIDDEN;
     }),
   }));

@@ -5,8 +5,8 @@ const DEGREES = 180 / Math.PI;
 
 export const distance = (a: Point, b: Point) => Math.sqrt((a.x - b.x) ** 2 + (a.y - b.y) ** 2);
 
-export const asinDegrees = (ratio: number) => Math.asin(clamp(ratio, -1, 1)) * DEGREES;
-export const acosDegrees = (ratio: number) => 90 - asinDegrees(ratio);
+export const sinDegrees = (degrees: number) => Math.sin(degrees / DEGREES);
+export const acosDegrees = (ratio: number) => Math.acos(clamp(ratio, -1, 1)) * DEGREES;
 
 /** The angle at the middle point. A straight joint is 180°. */
 export const angleAt = (a: Point, corner: Point, b: Point) =>

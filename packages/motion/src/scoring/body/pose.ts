@@ -18,7 +18,8 @@ export interface Pose {
 }
 
 export const HIDDEN: Keypoint = { x: NaN, y: NaN, score: 0 };
-export const NOBODY: Pose = { atSec: NaN, joints: [], plate: HIDDEN, pxPerCm: NaN };
+/** From this confidence a joint may be judged. */
+export const CLEAR = 0.3;
 
 /** Joint to joint, in an adult about 175 cm tall. */
 export const BONES = {

@@ -1,8 +1,9 @@
-import { cmAbove, cmRightOf, elbowAngle, tiltOf, type Figure } from '../body/figures';
+import { cmAbove, cmApart, cmRightOf, elbowAngle, tiltOf, type Figure } from '../body/figures';
+import { sinDegrees } from '../body/geometry';
 import { jointOf } from '../body/pose';
-import { beyond, firstSeen, highest, typical, type Reader } from './reading';
+import { beyond, firstSeen, highest, lowest, typical, type Reader } from './reading';
 
-export const elbowAngleAtTop: Reader = ({ top }) => highest(top, elbowAngle);
+export const elbowAngleAtTop: Reader = ({ finish }) => highest(finish, elbowAngle);
 export const elbowAngleAtBottom: Reader = ({ bottom }) => highest(bottom, elbowAngle);
 export const elbowAngleInPull: Reader = ({ wayUp }) => typical(wayUp, elbowAngle);
 
@@ -18,22 +19,16 @@ export const elbowHeightAtBottom: Reader = ({ bottom, top }) => {
 export const wristFromElbowAtBottom: Reader = ({ bottom }) =>
   typical(bottom, (pose) => Math.abs(cmRightOf(pose, 'wrist', 'elbow')));
 
-/** Forward of upright. A straight arm points where its upper half does, so the wrist may be hidden. */
-export const armLeanAtTop: Reader = ({ top }, { forward }) =>
-  beyond(
-    firstSeen(
-      typical(top, (pose) => forward * tiltOf(pose, 'shoulder', 'wrist')),
-      typical(top, (pose) => forward * tiltOf(pose, 'shoulder', 'elbow')),
-    ),
-  );
+export const armLeanAtTop: Reader = ({ finish }, { forward }) =>
+  beyond(lowest(finish, (pose) => forward * tiltOf(pose, 'shoulder', 'wrist')));
 
-/** The angle left between the upper arm and the trunk. */
 export const elbowShortOfTrunk: Reader = ({ top }, { forward }) =>
   beyond(
-    typical(
-      top,
-      (pose) => forward * (tiltOf(pose, 'hip', 'shoulder') - tiltOf(pose, 'elbow', 'shoulder')),
-    ),
+    typical(top, (pose) => {
+      const degreesShort =
+        forward * (tiltOf(pose, 'hip', 'shoulder') - tiltOf(pose, 'elbow', 'shoulder'));
+      return sinDegrees(degreesShort) * cmApart(pose, 'shoulder', 'elbow');
+    }),
   );
 
 /** Against the start of the rep, which takes out a tilted phone. */

@@ -1,6 +1,6 @@
-import { cmAbove, cmRightOf, placeOf, type Figure } from '../body/figures';
+import { above, cmRightOf, placeOf, usual, type Figure } from '../body/figures';
 import type { Part, Pose } from '../body/pose';
-import { secondsOf, timesOf, usual, type Rep } from '../reps/rep';
+import { secondsOf, timesOf, type Rep } from '../reps/rep';
 import { travelOf } from '../reps/strokes';
 import type { SeenSet } from '../seen-set';
 import { median, most, orElse, quantile, STEPS_PER_SEC } from '../series';
@@ -46,9 +46,11 @@ export const dipOnWayUp: Reader = ({ wayUp }, { platePxPerCm }) => {
     const heights = wayUp.map(height);
     return highest(wayUp, (pose) => most(heights.slice(0, wayUp.indexOf(pose) + 1)) - height(pose));
   };
+  // Without a plate, a dip has to show in both the shoulders and the hands.
+  const [shoulders, hands] = [dipOf(above('shoulder', 'knee')), dipOf(above('wrist', 'knee'))];
   return firstSeen(
     dipOf(({ plate }) => -plate.y / platePxPerCm),
-    dipOf((pose) => cmAbove(pose, 'shoulder', 'knee')),
+    { ...shoulders, value: Math.min(shoulders.value, hands.value) },
   );
 };
 

@@ -22,18 +22,18 @@ export const thighAngleAtBottom: Reader = ({ bottom }, { view, boneCm }) =>
 /** How far the height of the hips wanders on a lifter who is standing still. */
 const HEIGHT_NOISE = 0.04;
 
-export const kneeAngleAtTop: Reader = ({ top }, { view, boneCm }) => {
-  if (view === 'side' || view === 'oblique') return highest(top, kneeAngle);
+export const kneeAngleAtTop: Reader = ({ finish }, { view, boneCm }) => {
+  if (view === 'side' || view === 'oblique') return highest(finish, kneeAngle);
   // Square on, a bent knee looks straight, but it leaves the hips low.
   const leg = boneCm.thigh + boneCm.shank;
   return highest(
-    top,
+    finish,
     (pose) => 180 - 2 * acosDegrees(cmAbove(pose, 'hip', 'ankle') / leg + HEIGHT_NOISE),
   );
 };
 
 /** The more bent of knee and hip. With the hip behind the plate, the line from ankle to shoulder. */
-export const bodyAngleAtTop: Reader = ({ top }, { forward }) => {
+export const bodyAngleAtTop: Reader = ({ finish }, { forward }) => {
   // Past upright is a lean-back, which has its own check.
   const openHip: Figure = (pose) =>
     forward * tiltOf(pose, 'hip', 'shoulder') < 0 ? 180 : hipAngle(pose);
@@ -43,8 +43,8 @@ export const bodyAngleAtTop: Reader = ({ top }, { forward }) => {
       180 - 2 * forward * tiltOf(pose, 'knee', 'shoulder'),
     );
   return firstSeen(
-    highest(top, (pose) => Math.min(kneeAngle(pose), openHip(pose))),
-    highest(top, bodyLine),
+    highest(finish, (pose) => Math.min(kneeAngle(pose), openHip(pose))),
+    highest(finish, bodyLine),
   );
 };
 

@@ -1,7 +1,6 @@
-import { cmAbove, placeOf, tiltOf, type Figure } from '../body/figures';
+import { cmAbove, placeOf, tiltOf, usual, type Figure } from '../body/figures';
 import { acosDegrees } from '../body/geometry';
 import { BONES } from '../body/pose';
-import { usual } from '../reps/rep';
 import type { SeenSet } from '../seen-set';
 import { median } from '../series';
 import { beyond, firstSeen, highest, typical, UNSEEN, type Reader } from './reading';

@@ -1,9 +1,8 @@
 // Standing up from a bar looks just like deadlifting it, apart from these signs.
-import { cmAcross } from '../body/figures';
+import { cmAcross, handRise, thighRise, usual } from '../body/figures';
 import type { Pose } from '../body/pose';
 import { least, median, most, STEPS_PER_SEC } from '../series';
-import { handRise, thighRise } from './patterns';
-import { phasesOf, secondsOf, usual, type Rep } from './rep';
+import { phasesOf, secondsOf, type Rep } from './rep';
 
 /** Hands on a bar stay the same distance apart. */
 function losesGrip(rep: Rep, poses: Pose[]): boolean {
@@ -23,7 +22,7 @@ function isGettingUp(last: Rep, earlier: Rep[], poses: Pose[]): boolean {
   return (
     secondsOf(last.lifting) < 0.6 * least(earlier.map(({ lifting }) => secondsOf(lifting))) ||
     handsAtTop(last) > median(earlier.map(handsAtTop)) + 14 ||
-    (!isRomanian && heldSec(last) > most(earlier.map(heldSec)) + 2)
+    (!isRomanian && heldSec(last) > most(earlier.map(heldSec)) + 1.2)
   );
 }
 

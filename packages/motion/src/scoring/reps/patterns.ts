@@ -1,17 +1,28 @@
 // What a rep of each lift looks like. Lengths are centimetres on an average-sized lifter.
 // `!(a > b)` lets an unseen figure pass where `a <= b` would fail it.
 import type { LiftType } from '@midfoot/shared';
-import { cmAbove, cmAboveOn, cmAcross, placeOf, type Figure } from '../body/figures';
+import {
+  above,
+  cmAboveOn,
+  cmAcross,
+  elbowRise,
+  handRise,
+  placeOf,
+  thighRise,
+  trunkRise,
+  usual,
+  type Figure,
+} from '../body/figures';
 import { SIDES, type Part, type Pose } from '../body/pose';
 import { least, most } from '../series';
-import { usual, type Phases } from './rep';
+import { type Phases } from './rep';
 
 export type NamedLift = Exclude<LiftType, 'other'>;
 
 export interface Pattern {
   /** Figures that rise and fall with the weight. Their mean is taken as its height. */
   heights: Figure[];
-  /** A joint whose height in the picture joins that mean: steadier, but moved by the camera too. */
+  /** A joint that rides with the weight. */
   carrier?: Part;
   leastTravel: number;
   /** Whether a rise could be this lift, however badly done. */
@@ -24,15 +35,6 @@ interface LiftPattern extends Pattern {
   isPlainly: (rep: Phases) => boolean;
 }
 
-export const above =
-  (upper: Part, lower: Part): Figure =>
-  (pose) =>
-    cmAbove(pose, upper, lower);
-
-export const thighRise = above('hip', 'knee');
-export const trunkRise = above('shoulder', 'hip');
-export const handRise = above('wrist', 'shoulder');
-export const elbowRise = above('elbow', 'shoulder');
 const forearmRise = above('wrist', 'elbow');
 
 export const gain = ({ top, bottom }: Phases, figure: Figure) =>
@@ -44,7 +46,8 @@ export const riseInPicture = (rep: Phases, part: Part) =>
 export const perSide = (poses: Pose[], upper: Part, lower: Part) =>
   SIDES.map((side) => usual(poses, (pose) => cmAboveOn(side, pose, upper, lower)));
 
-export const handsHang = (poses: Pose[]) => usual(poses, handRise) < -38;
+export const handsHang = (poses: Pose[]) =>
+  usual(poses, handRise) < -38 && usual(poses, above('wrist', 'knee')) < 15;
 
 const stands = (poses: Pose[]) => usual(poses, thighRise) > 22 && !(usual(poses, trunkRise) < 22);
 
@@ -61,7 +64,11 @@ const squat: LiftPattern = {
   startsAtTop: true,
   // Lifting a knee closes the thigh without lowering the hips; a camera does the reverse.
   couldBe: (rep) =>
-    stands(rep.top) && gain(rep, thighRise) > 5 && riseInPicture(rep, 'hip') > 6 && !isSplit(rep),
+    stands(rep.top) &&
+    gain(rep, thighRise) > 4 &&
+    usual(rep.bottom, thighRise) > -30 &&
+    riseInPicture(rep, 'hip') > 6 &&
+    !isSplit(rep),
   isPlainly: (rep) => gain(rep, thighRise) > 14 && !handsHang(rep.bottom),
 };
 
@@ -72,11 +79,12 @@ const deadlift: LiftPattern = {
   startsAtTop: false,
   couldBe: (rep) =>
     stands(rep.top) &&
-    gain(rep, above('shoulder', 'knee')) > 10 &&
+    gain(rep, above('shoulder', 'knee')) > 14 &&
+    usual(rep.wayUpFrom(0, 0.5), thighRise) > -5 &&
     !(usual(rep.wayUpFrom(0, 0.7), handRise) > -28) &&
     !(usual(rep.bottom, above('wrist', 'knee')) > 22),
   isPlainly: (rep) =>
-    handsHang(rep.wayUp) &&
+    handsHang(rep.wayUpFrom(0, 0.5)) &&
     usual(rep.bottom, above('wrist', 'knee')) < 0 &&
     usual(rep.bottom, trunkRise) < 36 &&
     usual(rep.bottom, thighRise) > 5,
@@ -94,17 +102,34 @@ const bench: LiftPattern = {
   isPlainly: ({ top }) => usual(top, trunkRise) < 30 && usual(top, handRise) > 30,
 };
 
+const higherHand: Figure = (pose) => most(perSide([pose], 'wrist', 'shoulder'));
+
+/** Hands well below the shoulders are fetching the weight or putting it down. */
+const whileShouldered =
+  (figure: Figure): Figure =>
+  (pose) =>
+    higherHand(pose) < -22 ? NaN : figure(pose);
+
+/** An arm that is merely raised swings out level. Under a weight the forearm stays upright. */
+const carriesWeight = (poses: Pose[]) => !(most(perSide(poses, 'wrist', 'elbow')) < 10);
+
+const oneArmHangs = ({ top }: Phases) => least(perSide(top, 'wrist', 'shoulder')) < -20;
+
+/** A one-armed press sets off from rest at the shoulder. A wave sweeps through it, or stays up. */
+const isWave = (rep: Phases) =>
+  oneArmHangs(rep) && (gain(rep, elbowRise) < 17 || usual(rep.bottom, higherHand) < -16);
+
 const ohp: LiftPattern = {
-  // Below the shoulders the hands are fetching the weight or putting it down.
-  heights: [(pose) => Math.max(-10, handRise(pose)), elbowRise],
-  leastTravel: 14,
+  // The hands often leave the top of the picture, so the elbows count double.
+  heights: [handRise, elbowRise, elbowRise].map(whileShouldered),
+  leastTravel: 13,
   startsAtTop: false,
   couldBe: (rep) =>
     !(usual(rep.top, trunkRise) < 25) &&
     most(perSide(rep.top, 'elbow', 'shoulder')) > 5 &&
     gain(rep, elbowRise) > 10 &&
-    // An arm that is merely raised swings out level. Under a weight the forearm stays upright.
-    !(most(perSide(rep.wayUpFrom(0.1, 0.4), 'wrist', 'elbow')) < 12),
+    carriesWeight(rep.wayUpFrom(0.1, 0.5)) &&
+    !isWave(rep),
   isPlainly: (rep) =>
     usual(rep.top, trunkRise) > 42 &&
     least(perSide(rep.top, 'elbow', 'shoulder')) > 12 &&
@@ -116,12 +141,12 @@ const row: LiftPattern = {
   leastTravel: 8,
   startsAtTop: false,
   couldBe: (rep) =>
-    !(usual(rep.bottom, trunkRise) > 47) &&
+    !(usual(rep.wayUpFrom(0.1, 0.4), trunkRise) > 48 && stands(rep.top)) &&
     usual(rep.bottom, elbowRise) < -14 &&
     !(usual(rep.top, handRise) > -5) &&
     gain(rep, elbowRise) > 6 &&
-    // Standing up from the hinge.
-    !(gain(rep, trunkRise) > 15 && gain(rep, elbowRise) < 12),
+    // When the shoulders do nearly all the rising, the lifter is standing up.
+    !(gain(rep, above('shoulder', 'knee')) > 2 * gain(rep, elbowRise)),
   isPlainly: (rep) =>
     usual(rep.top, trunkRise) < 42 &&
     usual(rep.top, thighRise) > 22 &&
@@ -132,17 +157,26 @@ const row: LiftPattern = {
 
 export const PATTERNS: Record<NamedLift, LiftPattern> = { squat, bench, deadlift, ohp, row };
 
-/** For an unlisted lift: it is driven by the legs, the hips or the arms. */
-export const OTHER_PATTERNS: Pattern[] = [
+/** For an unlisted lift: it is driven by the legs, the hips or the arms.  */
+export const OTHER_PATTERNS: (Pattern & { fewestReps: number })[] = [
   {
     ...squat,
-    leastTravel: 16,
+    leastTravel: 11,
+    fewestReps: 1,
     couldBe: (rep) => gain(rep, above('hip', 'ankle')) > 12 && riseInPicture(rep, 'hip') > 14,
   },
   {
     heights: [trunkRise],
     leastTravel: 20,
+    fewestReps: 2,
     couldBe: (rep) => riseInPicture(rep, 'shoulder') > 14,
   },
-  { heights: [handRise], leastTravel: 20, couldBe: () => true },
+  {
+    heights: [handRise],
+    leastTravel: 22,
+    fewestReps: 1,
+    couldBe: (rep) =>
+      !(usual(rep.top, higherHand) > 18 && usual(rep.top, trunkRise) > 30) ||
+      (carriesWeight(rep.bottom) && !oneArmHangs(rep)),
+  },
 ];

@@ -34,16 +34,21 @@ function turningSteps(signal: readonly number[], least: number): number[] {
   return heading === 0 ? [] : [...turns, heading > 0 ? peak : trough];
 }
 
-const LOOK_AHEAD = stepsIn(0.5);
+const PAUSE = stepsIn(0.5);
+const LONGEST_STALL = stepsIn(1.5);
 
 /**
  * Where a move comes to rest, given its progress from its middle (0) towards its far end (1).
- * That is the first standstill near the end: the very extreme may be a fidget seconds later.
+ * That is the first pause near the end, since the very extreme may be a fidget seconds later.
+ * Further from the end, a standstill has to outlast the sticking point of a grind.
  */
 function settle(progress: readonly number[]) {
-  const ahead = (step: number) => progress.slice(step, step + LOOK_AHEAD);
-  const still = progress.findIndex((done, step) => done >= 0.5 && most(ahead(step)) - done < 0.06);
-  const level = most(ahead(still));
+  const furthest = (step: number, within: number) => most(progress.slice(step, step + within));
+  const still = progress.findIndex(
+    (done, step) =>
+      done >= 0.3 && furthest(step, done >= 0.8 ? PAUSE : LONGEST_STALL) - done < 0.06,
+  );
+  const level = furthest(still, PAUSE);
   const rest = progress.indexOf(level, still);
   const passing = (share: number) => {
     const after = progress.findIndex((done) => done >= share * level);

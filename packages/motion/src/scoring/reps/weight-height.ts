@@ -1,9 +1,10 @@
 import { deviation } from 'd3-array';
-import { placeOf, type Figure } from '../body/figures';
+import { placeOf } from '../body/figures';
 import type { Pose } from '../body/pose';
-import { fillGaps, isSeen, mean, median, orElse, smooth } from '../series';
+import { around, clamp, fillGaps, isSeen, mean, median, orElse, smooth, stepsIn } from '../series';
 import type { Pattern } from './patterns';
 
+const MOST_JITTER_CM = 8;
 const PLATE_SHARE = 0.75;
 /** Under this correlation with the body, the tracked plate is not the one being lifted. */
 const LEAST_AGREEMENT = 0.6;
@@ -25,19 +26,29 @@ function ledByPlate(body: number[], plate: number[]): number[] {
   );
 }
 
+/**
+ * Takes the jitter out of a body-relative height with a joint's height in the picture. Only their
+ * brief, small differences count, so a camera that pans or a lifter who walks off adds nothing.
+ */
+function steadiedBy(body: number[], inPicture: number[]): number[] {
+  const offsets = body.map((height, step) => (inPicture[step] ?? NaN) - height);
+  return body.map((height, step) => {
+    const jitter = (offsets[step] ?? NaN) - median(around(offsets, step, stepsIn(0.5)));
+    return height + clamp(orElse(jitter, 0), -MOST_JITTER_CM, MOST_JITTER_CM) / 2;
+  });
+}
+
 /** The height of the weight at every step, in cm from an arbitrary level. */
 export function weightHeights(poses: readonly Pose[], { heights, carrier }: Pattern): number[] {
-  const pxPerCm = median(poses.map((pose) => pose.pxPerCm));
-  const figures: Figure[] = carrier
-    ? [...heights, (pose) => -placeOf(pose, carrier).y / pxPerCm]
-    : heights;
-  const series = figures.map((figure) => fillGaps(poses.map(figure)));
+  const series = heights.map((figure) => fillGaps(poses.map(figure)));
   const body = poses.map((_, step) => mean(series.map((values) => values[step] ?? NaN)));
-  return smooth(
-    ledByPlate(
-      body,
-      poses.map(({ plate }) => -plate.y),
-    ),
-    0.07,
-  );
+  const pxPerCm = median(poses.map((pose) => pose.pxPerCm));
+  const steady = carrier
+    ? steadiedBy(
+        body,
+        poses.map((pose) => -placeOf(pose, carrier).y / pxPerCm),
+      )
+    : body;
+  const plate = poses.map((pose) => -pose.plate.y);
+  return smooth(ledByPlate(steady, plate), 0.07);
 }

@@ -36,7 +36,7 @@ export const ohp: Rubric = {
       id: 'finish',
       title: 'Finish overhead',
       views: SIDE_ON,
-      joints: ['shoulder', 'elbow'],
+      joints: ['shoulder', 'wrist'],
       figure: 'Arm lean forwards at the top',
       unit: '°',
       read: armLeanAtTop,

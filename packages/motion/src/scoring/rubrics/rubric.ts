@@ -30,7 +30,9 @@ export interface Check {
   major: number;
   /** How much more is forgiven from views that distort the figure. */
   leeway?: Partial<Record<CameraView, number>>;
-  /** Points lost when every rep shows a major fault. */
+  /** The model's confidence in those joints from which a fault counts in full, if not the usual. */
+  sureFrom?: number;
+  /** Points lost when every rep is at `major`. A check worth 25 or less is never called major. */
   weight: number;
   /** False for a style of the lift in which this is no fault. */
   appliesTo?: (set: Parameters<Reader>[1]) => boolean;

@@ -25,6 +25,8 @@ export const squat: Rubric = {
       major: 55,
       // A phone above knee height makes the hips look higher from in front.
       leeway: { oblique: 4, front: 12, rear: 6 },
+      // A plate near the hip lowers the model's confidence, but a high squat is hard to mistake.
+      sureFrom: 0.4,
       weight: 34,
       good: 'You squatted to about parallel or below.',
       fault: 'You stopped above parallel',
