@@ -38,6 +38,13 @@ test.each([
   });
 });
 
+test('a carriage return in a note is not taken for the line end', async () => {
+  const reading = await read([STRONG, row({ notes: 'one\rtwo' }), row()]);
+  expect(exercisesOf(reading)).toMatchObject([
+    { notes: 'one\rtwo', sets: [{ reps: 5 }, { reps: 5 }] },
+  ]);
+});
+
 describe('dates', () => {
   const startOf = async (date) => (await read([STRONG, row({ date })])).workouts[0]?.startedAt;
 

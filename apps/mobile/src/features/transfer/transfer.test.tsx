@@ -1,6 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
-import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { shareAsync } from 'expo-sharing';
 import { getRecords } from '@/sync';
 import { renderApp, SESSION } from '../../../test/render-app';
@@ -13,12 +13,14 @@ jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 function pick(name, text) {
   const copy = new File(Paths.cache, 'picked');
   copy.write(text);
-  getDocumentAsync.mockResolvedValueOnce({ canceled: false, assets: [{ name, uri: copy.uri }] });
+  getDocumentAsync.mockResolvedValue({ canceled: false, assets: [{ name, uri: copy.uri }] });
   return copy;
 }
 
-const press = async (name) =>
+async function press(name) {
   fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
+  await act(() => jest.advanceTimersByTimeAsync(500));
+}
 
 it("imports a file from the system's picker, and removes the picker's copy", async () => {
   await renderApp('/settings/import');
@@ -37,7 +39,7 @@ it("imports a file from the system's picker, and removes the picker's copy", asy
 });
 
 it('does nothing when the picker is cancelled', async () => {
-  getDocumentAsync.mockResolvedValueOnce({ canceled: true, assets: null });
+  getDocumentAsync.mockResolvedValue({ canceled: true, assets: null });
   expect(await chooseExport()).toBeUndefined();
 });
 

@@ -11,7 +11,7 @@ export interface RowBatch {
 /** Splits CSV text a batch at a time, so that a long file never holds up the screen. */
 export function* splitRows(text: string, delimiter: string): Generator<RowBatch, void> {
   // A carriage return before a line feed is left to be trimmed, so the two line ends may be mixed.
-  const newline = /\r(?!\n)/.test(text.slice(0, 400)) ? '\r' : '\n';
+  const newline = /^[^\r\n]{0,2000}\r+[^\r\n]/.test(text) ? '\r' : '\n';
   for (let start = 0; start < text.length;) {
     const lineEnd = text.indexOf(newline, start + BATCH_CHARACTERS);
     const batch = lineEnd < 0 ? text.slice(start) + newline : text.slice(start, lineEnd + 1);
