@@ -24,9 +24,9 @@ import { getRecords } from '@/sync';
 import { deleteCustomExercise, saveCustomExercise } from './custom-exercises';
 
 const asOption = <Value extends string>(value: Value) => ({ value, label: capitalize(value) });
-const MUSCLE_OPTIONS = MUSCLE_GROUPS.map(asOption);
+export const MUSCLE_OPTIONS = MUSCLE_GROUPS.map(asOption);
 const EQUIPMENT_OPTIONS = EQUIPMENT.map(asOption);
-const LOAD_OPTIONS: Option<LoadKind>[] = [
+export const LOAD_OPTIONS: Option<LoadKind>[] = [
   { value: 'weighted', label: 'Weight and reps' },
   { value: 'bodyweight', label: 'Bodyweight reps' },
   { value: 'assisted', label: 'Assisted reps' },

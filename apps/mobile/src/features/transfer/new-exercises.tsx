@@ -1,11 +1,9 @@
-import { capitalize, countOf, listOf, LOAD_KINDS, MUSCLE_GROUPS } from '@midfoot/shared';
+import { capitalize, countOf, listOf } from '@midfoot/shared';
 import type { NewExercise } from '@midfoot/shared/csv';
 import { useState } from 'react';
 import { Button, Chips, MultiChips, Row, Section, Sheet, Text } from '@/components';
+import { LOAD_OPTIONS, MUSCLE_OPTIONS } from '@/features/exercises/custom-exercise-sheet';
 import { ShortList } from './short-list';
-
-const GROUP_OPTIONS = MUSCLE_GROUPS.map((value) => ({ value, label: capitalize(value) }));
-const LOAD_OPTIONS = LOAD_KINDS.map((value) => ({ value, label: capitalize(value) }));
 
 interface NewExercisesProps {
   exercises: { exercise: NewExercise; setCount: number }[];
@@ -37,13 +35,13 @@ export function NewExercises({ exercises, onEdit }: NewExercisesProps) {
       {open && (
         <Sheet title={open.name} onClose={close}>
           <MultiChips
-            label="Muscle groups"
-            options={GROUP_OPTIONS}
+            label="Main muscles"
+            options={MUSCLE_OPTIONS}
             value={open.muscleGroups}
             onChange={(muscleGroups) => onEdit({ ...open, muscleGroups })}
           />
           <Chips
-            label="Kind of set"
+            label="A set is"
             options={LOAD_OPTIONS}
             value={open.loadKind}
             onChange={(loadKind) => onEdit({ ...open, loadKind })}

@@ -4,14 +4,14 @@ import { bySpelling } from './text';
 const KM_PER_MILE = distance.toStored(1, 'lb');
 
 /** How many kg, km, cm or seconds each unit is. */
-export const UNIT_SIZES = {
+const UNIT_SIZES = {
   weight: { kg: 1, lb: weight.toStored(1, 'lb') },
   distance: { km: 1, m: 0.001, mi: KM_PER_MILE, yd: KM_PER_MILE / 1760, ft: KM_PER_MILE / 5280 },
   length: { cm: 1, in: bodyLength.toStored(1, 'lb') },
   time: { s: 1, min: 60, h: 3600 },
 };
 
-export type Dimension = keyof typeof UNIT_SIZES;
+type Dimension = keyof typeof UNIT_SIZES;
 export type UnitName = { [Key in Dimension]: keyof (typeof UNIT_SIZES)[Key] }[Dimension];
 
 const UNITS = bySpelling<UnitName>({
