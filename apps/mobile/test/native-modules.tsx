@@ -21,5 +21,22 @@ jest.mock('expo-secure-store', () => {
     deleteItemAsync: async (key) => void keychain.delete(key),
   };
 });
+jest.mock('expo-video', () => {
+  const createPlayer = () => ({
+    currentTime: 0,
+    play: jest.fn(),
+    pause: jest.fn(),
+    addListener: () => ({ remove() {} }),
+  });
+  return {
+    VideoView: 'VideoView',
+    useVideoPlayer: () => require('react').useState(createPlayer)[0],
+  };
+});
+jest.mock('expo-audio', () => ({
+  setAudioModeAsync: jest.fn(),
+  useAudioPlayer: () => ({ play: jest.fn(), pause: jest.fn() }),
+  useAudioPlayerStatus: () => ({ playing: false }),
+}));
 
 process.env.EXPO_PUBLIC_API_URL = 'http://127.0.0.1:1';

@@ -4,6 +4,7 @@ import { onboardedLifter, storeSession } from './lifters';
 
 export { expect };
 export * from './audit';
+export * from './form-checks';
 export * from './lifters';
 
 export const APP_URL = process.env.APP_URL ?? '';

@@ -8,6 +8,7 @@ import {
 import { router } from 'expo-router';
 import { useRef, useState } from 'react';
 import { StyleSheet, useWindowDimensions, type ScrollView } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, Column, Inline, Screen, Scroll, Text } from '@/components';
 import { openCompare } from '@/features/compare/pair';
 import { DeleteButton } from '@/features/media/delete-button';
@@ -30,11 +31,32 @@ function Chapter({ title }: { title: string }) {
   );
 }
 
+function NextSteps({ id, compact }: { id: string; compact?: boolean }) {
+  const look = { kind: 'secondary', compact, grow: !compact } as const;
+  return (
+    <Inline>
+      <Button
+        {...look}
+        icon="git-compare-outline"
+        label="Compare"
+        onPress={() => openCompare('video', undefined, id)}
+      />
+      <Button
+        {...look}
+        icon="chatbubbles-outline"
+        label="Coach chat"
+        onPress={() => router.push(`/analysis/${id}/chat`)}
+      />
+    </Inline>
+  );
+}
+
 /** A finished analysis. It opens on the costliest fault, or at `atSec` when a link gives one. */
 export function AnalysisDetail({ analysis, atSec }: { analysis: FormAnalysis; atSec?: number }) {
   const { id, measurement } = analysis;
   const twoColumns = useFits('columns');
-  const { height } = useWindowDimensions();
+  const { top, bottom } = useSafeAreaInsets();
+  const height = useWindowDimensions().height - top - bottom;
   const animated = !useReducedMotion();
   const page = useRef<ScrollView>(null);
   const replayTop = useRef(0);
@@ -62,7 +84,7 @@ export function AnalysisDetail({ analysis, atSec }: { analysis: FormAnalysis; at
   const replay = (
     <ReplayPanel
       {...{ analysis, playback, check, drawn }}
-      stageHeight={Math.max(240, Math.round(height * (twoColumns ? 0.48 : 0.42)))}
+      stageHeight={Math.max(240, Math.round(height * (twoColumns ? 0.52 : 0.42)))}
       onDrawn={setDrawn}
       onShow={show}
       onPlayRep={playRep}
@@ -74,25 +96,13 @@ export function AnalysisDetail({ analysis, atSec }: { analysis: FormAnalysis; at
       title={LIFT_LABELS[analysis.liftType]}
       width={twoColumns ? 'dashboard' : 'list'}
       scroll={false}
-      actions={<DeleteButton type="formAnalysis" id={id} />}
-      footer={
+      actions={
         <Inline>
-          <Button
-            grow
-            kind="secondary"
-            icon="git-compare-outline"
-            label="Compare"
-            onPress={() => openCompare('video', undefined, id)}
-          />
-          <Button
-            grow
-            kind="secondary"
-            icon="chatbubbles-outline"
-            label="Coach chat"
-            onPress={() => router.push(`/analysis/${id}/chat`)}
-          />
+          {twoColumns && <NextSteps id={id} compact />}
+          <DeleteButton type="formAnalysis" id={id} />
         </Inline>
       }
+      footer={!twoColumns && <NextSteps id={id} />}
     >
       <Inline gap="none" align="stretch" grow>
         {twoColumns && (

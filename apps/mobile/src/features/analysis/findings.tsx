@@ -1,5 +1,5 @@
 import { countOf, faultsOf, type MeasuredCheck, type Measurement } from '@midfoot/shared';
-import { Icon, Row, Rows, Section, Tag } from '@/components';
+import { Icon, Row, Rows, Section, Text } from '@/components';
 import { figureOf, RESULTS } from './check-results';
 
 /** Checks that one change of filming would bring into view share a row. */
@@ -37,9 +37,13 @@ export function Findings({ measurement, onShow }: FindingsProps) {
                   key={check.id}
                   leading={<Icon name={icon} tone={tone} size={22} />}
                   title={check.title}
-                  detail={check.finding}
+                  detail={`${label} fault. ${check.finding}`}
                   value={
-                    <Tag tone={tone} label={isScored ? `${label} −${check.pointsLost}` : label} />
+                    isScored && (
+                      <Text kind="heading" tone={tone}>
+                        −{check.pointsLost}
+                      </Text>
+                    )
                   }
                   onPress={show(check)}
                 />

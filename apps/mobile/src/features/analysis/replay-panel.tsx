@@ -2,6 +2,7 @@ import type { FormAnalysis, MeasuredCheck, MeasuredRep } from '@midfoot/shared';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Column, IconButton, Touchable } from '@/components';
+import { PictureLabel } from '@/features/media/picture-label';
 import type { Playback } from '@/features/replay/playback';
 import { Stage } from '@/features/replay/stage';
 import { Transport } from '@/features/replay/transport';
@@ -45,6 +46,7 @@ export function ReplayPanel(props: ReplayPanelProps) {
               onPress={() => playback.toggle()}
               style={StyleSheet.absoluteFill}
             />
+            {check && <PictureLabel text={check.title} style={styles.check} />}
             <IconButton
               repeatable
               icon={zoomed ? 'contract-outline' : 'expand-outline'}
@@ -69,6 +71,7 @@ export function ReplayPanel(props: ReplayPanelProps) {
 
 const useStyles = themedStyles((palette) => ({
   card: { overflow: 'hidden', borderRadius: corner.card, backgroundColor: palette.card },
+  check: { top: space.md, left: space.md, maxWidth: '70%' },
   zoom: {
     position: 'absolute',
     top: space.sm,

@@ -4,9 +4,9 @@ import { Card, Column, Icon, Inline, ProgressBar, Text } from '@/components';
 import { space, usePalette } from '@/theme';
 
 const STEPS = [
-  { status: 'uploading', name: 'Uploading', detail: 'Send the clip' },
-  { status: 'queued', name: 'Queued', detail: 'Wait for a turn' },
-  { status: 'analyzing', name: 'Analyzing', detail: 'Follow your joints and check each rep' },
+  { status: 'uploading', name: 'Uploading', detail: 'Your clip is sent' },
+  { status: 'queued', name: 'Queued', detail: 'It waits its turn' },
+  { status: 'analyzing', name: 'Analyzing', detail: 'Every rep is measured and scored' },
 ] as const;
 
 interface StatusCardProps {

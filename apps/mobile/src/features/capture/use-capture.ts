@@ -30,13 +30,13 @@ export function useCapture(kind: MediaKind, onMedia: (media: LocalMedia) => void
   }
 
   function pick(source: 'library' | 'camera') {
-    setOpen('picker');
     return pickMedia(kind, source).then(accept, () =>
       fail(`This file could not be opened. ${WRONG_FORMAT[kind]}`),
     );
   }
 
   async function fromLibrary() {
+    setOpen('picker');
     if (await isLibraryDenied()) setProblem({ denied: 'library' });
     await pick('library');
   }

@@ -16,7 +16,7 @@ import { Stage } from '@/features/replay/stage';
 import { Transport } from '@/features/replay/transport';
 import { useToday } from '@/platform/today';
 import { useUnits } from '@/sync';
-import { space } from '@/theme';
+import { corner, space } from '@/theme';
 import { SIDES, type Pair } from './pair';
 import { SideButton } from './side-button';
 
@@ -59,7 +59,7 @@ export function VideoPair({ pair }: { pair: Pair<FormAnalysis> }) {
       </Inline>
       <Inline>
         {SIDES.map((side) => (
-          <Column key={side} grow>
+          <Column key={side} grow style={styles.video}>
             <Stage
               analysis={pair[side]}
               playback={playback}
@@ -107,6 +107,7 @@ export function VideoPair({ pair }: { pair: Pair<FormAnalysis> }) {
 }
 
 const styles = StyleSheet.create({
+  video: { overflow: 'hidden', borderRadius: corner.card },
   score: { left: space.sm, top: space.sm, maxWidth: '90%' },
   nudge: { minWidth: 44 },
 });

@@ -9,6 +9,7 @@ interface FrameProps {
   /** What a screen reader says. Without it the picture is decoration. */
   label?: string;
   fit?: 'cover' | 'contain';
+  blurred?: boolean;
   /** Shown until there is a picture. */
   icon?: IconName;
   style?: StyleProp<ViewStyle>;
@@ -19,6 +20,7 @@ export function Picture({
   uri,
   label = '',
   fit = 'cover',
+  blurred,
   icon = 'image-outline',
   style,
   children,
@@ -32,6 +34,7 @@ export function Picture({
           accessibilityLabel={label}
           accessible={!!label}
           contentFit={fit}
+          blurRadius={blurred ? 16 : undefined}
           recyclingKey={uri}
           // The library's own disk cache would outlive a deleted photo or account.
           cachePolicy="memory"

@@ -5,7 +5,6 @@ import { Column, Inline, List, Text, Touchable } from '@/components';
 import { StoredPicture } from '@/features/media/picture';
 import { PictureLabel } from '@/features/media/picture-label';
 import { space } from '@/theme';
-import { describePhoto } from './poses';
 
 const COLUMNS = [0, 1, 2];
 
@@ -41,7 +40,7 @@ function Tile({
 }) {
   const label = `${capitalize(photo.pose)} · ${formatDay(photo.takenAt, 'd MMM')}`;
   return (
-    <Touchable aria-label={describePhoto(photo)} onPress={() => onPress(photo)}>
+    <Touchable onPress={() => onPress(photo)}>
       <StoredPicture path={photo.thumbPath ?? photo.path} style={styles.picture}>
         <PictureLabel text={label} style={styles.label} />
       </StoredPicture>

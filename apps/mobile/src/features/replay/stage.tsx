@@ -2,7 +2,8 @@ import { framedOnLifter, wholePicture, type FormAnalysis } from '@midfoot/shared
 import { useState, type ComponentProps, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button, Column, Icon, Loading, Text } from '@/components';
-import { corner, darkPalette, space, themedStyles } from '@/theme';
+import { StoredPicture } from '@/features/media/picture';
+import { darkPalette, space, themedStyles } from '@/theme';
 import { Overlay, type Highlight } from './overlay';
 import { usePlaybackState, type Playback } from './playback';
 import { ReplayVideo } from './replay-video';
@@ -62,6 +63,7 @@ export function Stage(props: StageProps) {
       {uri && width > 0 ? (
         <>
           <View style={styles.picture}>
+            <StoredPicture blurred path={analysis.thumbPath} style={styles.backdrop} />
             <ReplayVideo
               {...{ uri, playback, place, offsetSec }}
               durationSec={analysis.durationSec}
@@ -96,10 +98,11 @@ const useStyles = themedStyles((palette) => ({
   stage: {
     justifyContent: 'center',
     overflow: 'hidden',
-    borderRadius: corner.card,
     backgroundColor: palette.card,
   },
   playing: { backgroundColor: darkPalette.card },
   picture: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+  // Wider than the stage, because a blur fades at its edges.
+  backdrop: { position: 'absolute', inset: -space.xxl, opacity: 0.35 },
   problem: { padding: space.md },
 }));
