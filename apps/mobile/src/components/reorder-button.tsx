@@ -16,14 +16,15 @@ interface ReorderButtonProps {
 /** Opens a sheet in which a list's items move up and down. It needs two items to show. */
 export function ReorderButton({ subject, items, onMove, onRemove }: ReorderButtonProps) {
   const [open, setOpen] = useState(false);
-  const title = `${onRemove ? 'Reorder or remove' : 'Reorder'} ${subject}`;
+  const label = onRemove ? 'Reorder or remove' : 'Reorder';
+  const title = `${label} ${subject}`;
   if (items.length < 2 && !open) return null;
   return (
     <>
       <Button
         kind="secondary"
         icon="swap-vertical"
-        label={onRemove ? 'Arrange' : 'Reorder'}
+        label={label}
         aria-label={title}
         onPress={() => setOpen(true)}
       />

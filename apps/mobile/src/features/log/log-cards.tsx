@@ -14,13 +14,11 @@ import {
 } from '@midfoot/shared';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { Card, Column, Icon, IconTile, Inline, Tag, Text, type IconName } from '@/components';
 import { CARDIO_KINDS } from '@/features/cardio/cardio-kinds';
 import { usePersonalRecords } from '@/features/rewards/use-rewards';
 import { useToday } from '@/platform/today';
 import { useRecords, useUnits } from '@/sync';
-import { space } from '@/theme';
 
 interface LogCardProps {
   icon: IconName;
@@ -54,7 +52,7 @@ function LogCard({ icon, title, date, tag, summary, figures, href }: LogCardProp
           {summary}
         </Text>
       ) : null}
-      <Inline wrap style={styles.figures}>
+      <Inline wrap gap="md">
         {figures.map(([name, text]) =>
           text ? (
             <Inline key={name} gap="xs">
@@ -112,5 +110,3 @@ export function CardioCard({ entry }: { entry: CardioEntry }) {
     />
   );
 }
-
-const styles = StyleSheet.create({ figures: { columnGap: space.md, rowGap: space.xs } });

@@ -60,7 +60,7 @@ export function LogView() {
               label="Search the log"
               hideLabel
               icon="search"
-              placeholder="Search workouts and exercises"
+              placeholder="Search the log"
               autoCorrect={false}
               enterKeyHint="search"
               value={query}

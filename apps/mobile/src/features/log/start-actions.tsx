@@ -45,12 +45,16 @@ export function StartActions() {
           <Button
             grow
             kind={planDay ? 'secondary' : 'primary'}
-            icon="add"
             label={planDay ? 'Empty workout' : 'Start workout'}
             onPress={startWorkout}
           />
         )}
-        <Button kind="secondary" label="Log cardio" onPress={() => router.push('/cardio/new')} />
+        <Button
+          grow
+          kind="secondary"
+          label="Log cardio"
+          onPress={() => router.push('/cardio/new')}
+        />
       </Inline>
     </Column>
   );

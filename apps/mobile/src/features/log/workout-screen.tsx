@@ -8,7 +8,7 @@ import {
   workoutTotals,
 } from '@midfoot/shared';
 import { router, useLocalSearchParams } from 'expo-router';
-import { Button, Column, IconButton, Screen, Section, Stat, Stats, Text } from '@/components';
+import { Button, Column, Inline, Screen, Section, Stat, Stats, Text } from '@/components';
 import { usePersonalRecords } from '@/features/rewards/use-rewards';
 import { NotFoundScreen } from '@/features/shell/not-found-screen';
 import { startWorkout } from '@/features/workout/open-workout';
@@ -33,26 +33,27 @@ export function WorkoutScreen() {
     <Screen
       title="Workout"
       width="form"
-      actions={
-        <>
-          <IconButton
+      // Nothing is in the header: a double tap on Finish or Save would land on it.
+      footer={
+        <Inline>
+          <Button
+            kind="secondary"
             icon="create-outline"
-            label="Edit workout"
+            label="Edit"
+            aria-label="Edit workout"
             onPress={() => router.push(`/workout/${id}/edit`)}
           />
-          <IconButton icon="trash-outline" label="Delete workout" onPress={remove} />
-        </>
-      }
-      footer={
-        finished ? (
-          <Button label="Done" onPress={() => router.dismissTo('/train?view=log')} />
-        ) : (
-          <Button
-            icon="repeat"
-            label="Repeat workout"
-            onPress={() => startWorkout({ repeat: workout })}
-          />
-        )
+          {finished ? (
+            <Button grow label="Done" onPress={() => router.dismissTo('/train?view=log')} />
+          ) : (
+            <Button
+              grow
+              icon="repeat"
+              label="Repeat workout"
+              onPress={() => startWorkout({ repeat: workout })}
+            />
+          )}
+        </Inline>
       }
     >
       {!!finished && <PointsEarned workout={workout} records={records.length} />}
@@ -81,6 +82,7 @@ export function WorkoutScreen() {
           <LoggedExercise key={index} exercise={exercise} />
         ))}
       </Section>
+      {!finished && <Button kind="destructive" label="Delete workout" onPress={remove} />}
       {!!finished && records.length > 0 && <Confetti />}
     </Screen>
   );

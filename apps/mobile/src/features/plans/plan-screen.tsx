@@ -1,6 +1,6 @@
 import { countOf, listOf, WEEKDAY_NAMES } from '@midfoot/shared';
 import { router, useLocalSearchParams } from 'expo-router';
-import { Button, Column, IconButton, Screen, Text } from '@/components';
+import { Button, Column, Inline, Screen, Text } from '@/components';
 import { useDeletable } from '@/features/log/use-deletable';
 import { NotFoundScreen } from '@/features/shell/not-found-screen';
 import { startWorkout } from '@/features/workout/open-workout';
@@ -19,20 +19,20 @@ export function PlanScreen() {
     <Screen
       title="Plan"
       width="form"
-      actions={
-        <>
-          <IconButton
+      footer={
+        <Inline>
+          <Button
+            grow={isScheduled}
+            kind="secondary"
             icon="create-outline"
-            label="Edit plan"
+            label="Edit"
+            aria-label="Edit plan"
             onPress={() => router.push(`/plan/${id}/edit`)}
           />
-          <IconButton icon="trash-outline" label="Delete plan" onPress={remove} />
-        </>
-      }
-      footer={
-        !isScheduled && (
-          <Button icon="calendar" label="Put on my schedule" onPress={() => putOnSchedule(plan)} />
-        )
+          {!isScheduled && (
+            <Button grow label="Put on my schedule" onPress={() => putOnSchedule(plan)} />
+          )}
+        </Inline>
       }
     >
       <Column gap="xs">
@@ -56,6 +56,7 @@ export function PlanScreen() {
           />
         )}
       />
+      <Button kind="destructive" label="Delete plan" onPress={remove} />
     </Screen>
   );
 }

@@ -1,18 +1,20 @@
 import {
   assignWeekday,
+  countOf,
+  datedWithin,
+  mondayOf,
+  shiftDay,
   WEEKDAY_NAMES,
-  weekdayOf,
   type Assignment,
   type Scheduled,
 } from '@midfoot/shared';
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { Banner, CheckRow, Row, Rows, Scroll, Sheet, Tag, Text } from '@/components';
+import { Banner, CheckRow, Column, Row, Rows, Scroll, Sheet, Tag, Text } from '@/components';
 import { useToday } from '@/platform/today';
 import { saveRecord, useRecords } from '@/sync';
 import { useScheduledWeek } from './plan-actions';
 import { PlanDayChoices } from './plan-day-choices';
-import { describePlanDay } from './plan-days';
 
 interface WeekdaySheetProps {
   weekday: number;
@@ -50,12 +52,35 @@ function WeekdaySheet({ weekday, name, scheduled, onClose }: WeekdaySheetProps) 
   );
 }
 
+function DayLabel({ name, isToday }: { name: string; isToday: boolean }) {
+  return (
+    <Column gap="none" style={{ minWidth: 36 }}>
+      <Text kind="caps" tone={isToday ? 'accent' : 'faint'}>
+        {name.slice(0, 3)}
+      </Text>
+      {isToday && (
+        <Text kind="tiny" tone="accent">
+          Today
+        </Text>
+      )}
+    </Column>
+  );
+}
+
 export function ScheduleView() {
   const week = useScheduledWeek();
   const hasPlan = useRecords('plan').length > 0;
-  const thisWeekday = weekdayOf(useToday());
+  const today = useToday();
+  const monday = mondayOf(today);
+  const thisWeeks = datedWithin(useRecords('workout'), monday, today);
+  const trainedOn = new Set(thisWeeks.map(({ date }) => date));
   const [editing, setEditing] = useState<number>();
-  const days = WEEKDAY_NAMES.map((name, at) => ({ name, weekday: at + 1, scheduled: week[at] }));
+  const days = WEEKDAY_NAMES.map((name, at) => ({
+    name,
+    weekday: at + 1,
+    date: shiftDay(monday, at),
+    scheduled: week[at],
+  }));
   const edited = days.find(({ weekday }) => weekday === editing);
   return (
     <Scroll>
@@ -69,21 +94,13 @@ export function ScheduleView() {
         />
       )}
       <Rows>
-        {days.map(({ name, weekday, scheduled }) => (
+        {days.map(({ name, weekday, date, scheduled }) => (
           <Row
             key={weekday}
-            leading={
-              <Text
-                kind="caps"
-                tone={weekday === thisWeekday ? 'accent' : 'faint'}
-                style={{ minWidth: 36 }}
-              >
-                {name.slice(0, 3)}
-              </Text>
-            }
+            leading={<DayLabel name={name} isToday={date === today} />}
             title={scheduled?.day?.label ?? (scheduled ? 'Rest' : 'Not planned')}
-            detail={scheduled?.day && describePlanDay(scheduled.day)}
-            value={weekday === thisWeekday && <Tag tone="accent" label="Today" />}
+            detail={scheduled?.day && countOf(scheduled.day.exercises.length, 'exercise')}
+            value={scheduled?.day && trainedOn.has(date) && <Tag tone="good" label="Done" />}
             onPress={() => setEditing(weekday)}
           />
         ))}

@@ -103,22 +103,20 @@ function EditWarmup({ lift }: { lift: WarmupLift }) {
         ))}
       </Column>
       <Column gap="sm">
-        <Inline>
-          <Button
-            grow
-            kind="secondary"
-            icon="add"
-            label="Add step"
-            disabled={steps.length >= MOST_WARMUP_STEPS}
-            onPress={add}
-          />
-          <ReorderButton
-            subject="steps"
-            items={steps.map((step) => ({ key: step.key, name: nameOf(step) }))}
-            onMove={(from, to) => change(moving(steps, from, to))}
-            onRemove={(index) => change(steps.filter((_, at) => at !== index))}
-          />
-        </Inline>
+        <Button
+          kind="secondary"
+          icon="add"
+          label="Add step"
+          disabled={steps.length >= MOST_WARMUP_STEPS}
+          onPress={add}
+        />
+        <ReorderButton
+          subject="steps"
+          items={steps.map((step) => ({ key: step.key, name: nameOf(step) }))}
+          onMove={(from, to) => change(moving(steps, from, to))}
+          onRemove={(index) => change(steps.filter((_, at) => at !== index))}
+        />
+
         <Button
           kind="plain"
           label="Use the standard routine"

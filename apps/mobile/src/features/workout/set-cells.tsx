@@ -19,7 +19,12 @@ interface TextCellProps extends CellProps {
 export function TextCell({ label, text, caption, tone, onPress }: TextCellProps) {
   const styles = useStyles();
   return (
-    <Touchable aria-label={label} feedback="fill" onPress={onPress} style={styles.cell}>
+    <Touchable
+      aria-label={caption ? `${label} ${caption}` : label}
+      feedback="fill"
+      onPress={onPress}
+      style={styles.cell}
+    >
       <Text kind="strong" tone={tone} maxFontSizeMultiplier={1.15}>
         {text}
       </Text>
@@ -57,15 +62,16 @@ export function PreviousCell({ previous, loadKind, isRecord, onCopy }: PreviousC
       </View>
     );
   }
+  const numbers = describeSet(previous, loadKind, units, true);
   return (
     <Touchable
-      aria-label={`Use last time's ${describeSet(previous, loadKind, units)}`}
+      aria-label={`Use last time's ${numbers}`}
       feedback="fill"
       onPress={() => onCopy(previous)}
       style={style}
     >
       <Text kind="small" tone="soft" centered numberOfLines={2} maxFontSizeMultiplier={1.15}>
-        {describeSet(previous, loadKind, units, true)}
+        {numbers}
       </Text>
     </Touchable>
   );
@@ -80,6 +86,8 @@ export function TickCell(props: CellProps & { done: boolean; isNext: boolean }) 
       role="checkbox"
       aria-label={label}
       aria-checked={done}
+      // The second half of a double tap must not untick the set.
+      repeatable={!done}
       onPress={onPress}
       style={[styles.cell, styles.tick, isNext && styles.next, done && styles.done]}
     >
