@@ -9,7 +9,8 @@ const WHITE = '#fbfaf6';
 
 type Palette = typeof LIT;
 
-function leg({ limb, band, dot }: Pen, { hip, knee, ankle }: Side, colours: Palette) {
+function leg({ limb, band }: Pen, { hip, knee, ankle }: Side, colours: Palette) {
+  const seat = plus(between(hip, knee, 0.04), [-0.03, -0.035, 0]);
   const toeOut = Math.sign(ankle[2]) * 0.05;
   const [heel, toe] = [plus(ankle, [-0.03, -0.03, 0]), plus(ankle, [0.16, -0.045, toeOut])];
   const sole = (at: Vector, ahead: number) => [[at[0] + ahead, 0.012, at[2]], 0.013] as const;
@@ -17,8 +18,8 @@ function leg({ limb, band, dot }: Pen, { hip, knee, ankle }: Side, colours: Pale
   return [
     limb([[knee, 0.056], [between(knee, ankle, 0.3), 0.06], [ankle, 0.033]], colours.skin),
     limb([[hip, 0.088], [between(hip, knee, 0.5), 0.08], [knee, 0.057]], colours.skin),
-    band([[hip, 0.1], [between(hip, knee, 0.56), 0.086]], colours.shorts),
-    dot(hip, 0.1, colours.shorts),
+    band([[hip, 0.09], [between(hip, knee, 0.56), 0.086]], colours.shorts),
+    limb([[hip, 0.09], [seat, 0.095], [between(hip, knee, 0.36), 0.08]], colours.shorts),
     band([[between(knee, ankle, 0.8), 0.042], [ankle, 0.036]], WHITE),
     limb([[heel, 0.046], [between(heel, toe, 0.4), 0.044], [toe, 0.03]], colours.shoe),
     limb([sole(heel, -0.03), sole(toe, 0.02)], WHITE),

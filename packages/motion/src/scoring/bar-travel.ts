@@ -10,7 +10,7 @@ const PLATE_CM = 45;
  * The near plate is closer to the lens than the lifter, so a full-size one never looks much smaller
  * than 45 cm beside them. One that does is a small plate, and gives no scale.
  */
-const SMALLEST_PLATE_CM = 40;
+const SMALLEST_PLATE_CM = 38;
 const MARGIN = stepsIn(0.2);
 
 /** The picture's scale at the plate, or NaN without a full-size one. */
@@ -30,7 +30,8 @@ export interface BarTravel {
 
 /** How far and how fast the plate rose in a rep, if it was followed all the way. */
 export function barTravel(footage: Footage, { lifting }: Rep): BarTravel | null {
-  const heights = footage.guessed.map(({ plate }) => -plate.y);
+  const pxPerCm = platePxPerCm(footage);
+  const heights = footage.guessed.map(({ plate }) => -plate.y / pxPerCm);
   if (
     !heights
       .slice(Math.ceil(lifting.start) + MARGIN, Math.floor(lifting.end) - MARGIN)
@@ -46,7 +47,7 @@ export function barTravel(footage: Footage, { lifting }: Rep): BarTravel | null 
   if (lowest < 0 || highest < 0) return null;
 
   const stroke = strokeBetween(fillGaps(heights), first + lowest, middle + highest);
-  const rangeCm = (stroke.to - stroke.from) / platePxPerCm(footage);
+  const rangeCm = stroke.to - stroke.from;
   // A plate that went far less than the lifter was lost on the way.
   if (!(rangeCm > 0.5 * travelOf(lifting))) return null;
   return { rangeCm, liftingSec: secondsOf(stroke), speedMps: rangeCm / 100 / secondsOf(stroke) };

@@ -24,7 +24,9 @@ export interface Pattern {
   heights: Figure[];
   /** A joint that rides with the weight. */
   carrier?: Part;
+  /** How far that height moves in the shortest rep that counts, and in an ordinary one. */
   leastTravel: number;
+  usualTravel: number;
   /** Whether a rise could be this lift, however badly done. */
   couldBe: (rep: Phases) => boolean;
 }
@@ -61,6 +63,7 @@ const squat: LiftPattern = {
   heights: [thighRise, above('hip', 'ankle')],
   carrier: 'hip',
   leastTravel: 9,
+  usualTravel: 50,
   startsAtTop: true,
   // Lifting a knee closes the thigh without lowering the hips; a camera does the reverse.
   couldBe: (rep) =>
@@ -76,6 +79,7 @@ const deadlift: LiftPattern = {
   heights: [above('shoulder', 'knee'), above('wrist', 'knee')],
   carrier: 'shoulder',
   leastTravel: 16,
+  usualTravel: 58,
   startsAtTop: false,
   couldBe: (rep) =>
     stands(rep.top) &&
@@ -91,8 +95,10 @@ const deadlift: LiftPattern = {
 };
 
 const bench: LiftPattern = {
-  heights: [handRise, elbowRise],
-  leastTravel: 10,
+  // The chest stops the bar, so anything lower is the model losing an arm against the body.
+  heights: [(pose) => Math.max(0, handRise(pose)), (pose) => Math.max(-20, elbowRise(pose))],
+  leastTravel: 8,
+  usualTravel: 36,
   startsAtTop: true,
   couldBe: ({ top }) =>
     !(usual(top, handRise) < 15) &&
@@ -123,6 +129,7 @@ const ohp: LiftPattern = {
   // The hands often leave the top of the picture, so the elbows count double.
   heights: [handRise, elbowRise, elbowRise].map(whileShouldered),
   leastTravel: 13,
+  usualTravel: 46,
   startsAtTop: false,
   couldBe: (rep) =>
     !(usual(rep.top, trunkRise) < 25) &&
@@ -139,6 +146,7 @@ const ohp: LiftPattern = {
 const row: LiftPattern = {
   heights: [handRise, elbowRise],
   leastTravel: 8,
+  usualTravel: 26,
   startsAtTop: false,
   couldBe: (rep) =>
     !(usual(rep.wayUpFrom(0.1, 0.4), trunkRise) > 48 && stands(rep.top)) &&
@@ -168,12 +176,14 @@ export const OTHER_PATTERNS: (Pattern & { fewestReps: number })[] = [
   {
     heights: [trunkRise],
     leastTravel: 20,
+    usualTravel: 40,
     fewestReps: 2,
     couldBe: (rep) => riseInPicture(rep, 'shoulder') > 14,
   },
   {
     heights: [handRise],
     leastTravel: 22,
+    usualTravel: 50,
     fewestReps: 1,
     couldBe: (rep) =>
       !(usual(rep.top, higherHand) > 18 && usual(rep.top, trunkRise) > 30) ||

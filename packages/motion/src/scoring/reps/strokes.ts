@@ -1,7 +1,7 @@
 import { pairs } from 'd3-array';
 import { clamp, most, stepsIn } from '../series';
 
-/** One unbroken move of a height signal, up or down. Times are steps of the grid. */
+/** One unbroken move of a height in cm, up or down. Times are steps of the grid. */
 export interface Stroke {
   /** When movement begins and ends, to a fraction of a step. */
   start: number;
@@ -34,6 +34,7 @@ function turningSteps(signal: readonly number[], least: number): number[] {
   return heading === 0 ? [] : [...turns, heading > 0 ? peak : trough];
 }
 
+const NOISE_CM = 2.5;
 const PAUSE = stepsIn(0.5);
 const LONGEST_STALL = stepsIn(1.5);
 
@@ -42,7 +43,7 @@ const LONGEST_STALL = stepsIn(1.5);
  * That is the first pause near the end, since the very extreme may be a fidget seconds later.
  * Further from the end, a standstill has to outlast the sticking point of a grind.
  */
-function settle(progress: readonly number[]) {
+function settle(progress: readonly number[], halfCm: number) {
   const furthest = (step: number, within: number) => most(progress.slice(step, step + within));
   const still = progress.findIndex(
     (done, step) =>
@@ -55,9 +56,10 @@ function settle(progress: readonly number[]) {
     const [low = NaN, high = NaN] = [progress[after - 1], progress[after]];
     return after === 0 ? 0 : after - (high - share * level) / (high - low);
   };
-  // The last creep is lost in noise. A body that brakes evenly takes as long over the last tenth
-  // as over the three tenths before it.
-  return { rest, stop: clamp(2 * passing(0.9) - passing(0.6), 0, rest) };
+  // The last creep is lost in noise. A body that brakes evenly takes as long over its last stretch
+  // as over the three such stretches before it.
+  const stretch = clamp(NOISE_CM / Math.abs(halfCm), 0.1, 0.2);
+  return { rest, stop: clamp(2 * passing(1 - stretch) - passing(1 - 4 * stretch), 0, rest) };
 }
 
 /** The move between two steps at which the signal is at opposite extremes. */
@@ -67,12 +69,13 @@ export function strokeBetween(signal: readonly number[], first: number, last: nu
   const progress = signal.slice(first, last + 1).map((value) => (value - centre) / half);
   const leaves = progress.findLastIndex((done) => done <= -0.5);
   const middle = progress.findIndex((done, step) => step > leaves && done >= 0);
-  const after = settle(progress.slice(middle));
+  const after = settle(progress.slice(middle), half);
   const before = settle(
     progress
       .slice(0, middle + 1)
       .map((done) => -done)
       .reverse(),
+    half,
   );
   const at = first + middle;
   const [fromStep, toStep] = [at - before.rest, at + after.rest];

@@ -65,10 +65,8 @@ export function workingSet(poses: Pose[], pattern: Pattern, startsAtTop: boolean
   // A small move is a rep only if it is repeated.
   if (totalTravel(all) < 1.6 * pattern.leastTravel) return [];
 
-  const fullTravel = quantile(
-    all.map(({ lifting }) => travelOf(lifting)),
-    0.8,
-  );
+  const travels = all.map(({ lifting }) => travelOf(lifting));
+  const fullTravel = Math.min(pattern.usualTravel, quantile(travels, 0.8));
   const reaches = (share: number) => (rep: Rep) => travelOf(rep.lifting) >= share * fullTravel;
   const reps = risesOver(Math.max(pattern.leastTravel, WOBBLE * fullTravel)).filter(
     reaches(RACKING),
