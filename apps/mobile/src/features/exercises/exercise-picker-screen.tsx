@@ -8,7 +8,7 @@ import {
   type MuscleGroup,
 } from '@midfoot/shared';
 import { Redirect } from 'expo-router';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Button, Chip, EmptyState, goBack, List, Screen, TextField } from '@/components';
 import { useRecords } from '@/sync';
@@ -53,6 +53,7 @@ function ExercisePicker({ single, onPick }: PickRequest) {
   const [group, setGroup] = useState<MuscleGroup>();
   const [picked, setPicked] = useState<string[]>([]);
   const [editing, setEditing] = useState<Pick<Exercise, 'name' | 'customId'>>();
+  const answered = useRef(false);
 
   const recent = workouts
     .slice(0, RECENT_WORKOUTS)
@@ -65,6 +66,9 @@ function ExercisePicker({ single, onPick }: PickRequest) {
     exercise && (recentLifts.has(liftKey(exercise.name)) ? 'Recent' : 'A to Z');
 
   function finish(names: string[]) {
+    // The rows still take taps while the screen slides away.
+    if (answered.current) return;
+    answered.current = true;
     onPick(names);
     goBack();
   }

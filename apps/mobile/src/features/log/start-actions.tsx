@@ -1,5 +1,6 @@
 import { weekdayOf } from '@midfoot/shared';
 import { router } from 'expo-router';
+import { StyleSheet } from 'react-native';
 import { Button, Card, Column, Inline, Text } from '@/components';
 import { useScheduledDay } from '@/features/plans/plan-actions';
 import { showOpenWorkout, startWorkout, useHasOpenWorkout } from '@/features/workout/open-workout';
@@ -40,17 +41,17 @@ export function StartActions() {
       )}
       <Inline>
         {isOpen ? (
-          <Button grow label="Resume workout" onPress={showOpenWorkout} />
+          <Button style={styles.action} label="Resume workout" onPress={showOpenWorkout} />
         ) : (
           <Button
-            grow
+            style={styles.action}
             kind={planDay ? 'secondary' : 'primary'}
             label={planDay ? 'Empty workout' : 'Start workout'}
             onPress={startWorkout}
           />
         )}
         <Button
-          grow
+          style={styles.action}
           kind="secondary"
           label="Log cardio"
           onPress={() => router.push('/cardio/new')}
@@ -59,3 +60,6 @@ export function StartActions() {
     </Column>
   );
 }
+
+// Each takes what its label needs before they share the rest, so that neither wraps.
+const styles = StyleSheet.create({ action: { flexGrow: 1, flexShrink: 1 } });

@@ -36,7 +36,10 @@ function PerSide({ load, units }: { load: BarLoad | null | undefined; units: Uni
       <Text kind="caps" tone="faint">
         Per side
       </Text>
-      <Text kind="display" tone={load === null ? 'caution' : load ? 'ink' : 'faint'}>
+      <Text
+        kind={plates.length > 14 ? 'title' : 'display'}
+        tone={load === null ? 'caution' : load ? 'ink' : 'faint'}
+      >
         {plates || withoutPlates}
         {plates ? <Text kind="heading" tone="faint">{` ${units}`}</Text> : null}
       </Text>

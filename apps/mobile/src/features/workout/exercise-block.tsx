@@ -29,7 +29,8 @@ export function ExerciseBlock({ exercise, index, recordKey, controls }: Exercise
   const hasRpeColumn = useHasRpeColumn();
   const liftType = live ? findExercise(name)?.liftType : undefined;
   const rows = setRows(exercise);
-  const next = rows.find(({ set }) => !set.done);
+  // Sets that were passed over, such as warm-ups, are not what comes next.
+  const next = rows[rows.map(({ set }) => set.done).lastIndexOf(true) + 1];
   const filmed = next ?? rows.at(-1);
   const reminder = [
     prescription && `Plan: ${prescription}${/^[\d\s–-]+$/.test(prescription) ? ' reps' : ''}`,

@@ -65,7 +65,6 @@ export function KeypadBar({ draft, at, controls: { edit, selectField } }: Keypad
         <Button
           compact
           kind="secondary"
-          icon="calculator-outline"
           label="Plate calculator"
           style={styles.plates}
           onPress={() => {

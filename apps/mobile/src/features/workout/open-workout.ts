@@ -2,7 +2,6 @@ import {
   draftFromPlanDay,
   draftRepeating,
   emptyDraft,
-  holdsEntries,
   type PlanDay,
   type TrainingLog,
   type Workout,
@@ -69,7 +68,7 @@ const askAboutOpenWorkout = () =>
 /** Opens a new workout, empty without a source. It asks first if that would lose an open one. */
 export async function startWorkout(source: WorkoutSource = {}): Promise<void> {
   const open = openWorkout.get();
-  const answer = open && holdsEntries(open) ? await askAboutOpenWorkout() : 'replace';
+  const answer = open?.exercises.length || open?.notes ? await askAboutOpenWorkout() : 'replace';
   if (answer === 'replace') {
     stopRest();
     openWorkout.set(newDraft(source));

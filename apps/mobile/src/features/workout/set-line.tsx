@@ -34,7 +34,7 @@ interface SetLineProps extends SetRow {
 export function SetLine(props: SetLineProps) {
   const { set, number, measure, previous, offeredKg, offeredCount } = props;
   const { exerciseKey, loadKind, isNext, isRecord, hasRpeColumn, controls } = props;
-  const { edit, selectField, showSetOptions, onTick } = controls;
+  const { edit, live, selectField, showSetOptions, onTick } = controls;
   const styles = useStyles();
   const weightInput = useRef<TextInput>(null);
   const countInput = useRef<TextInput>(null);
@@ -56,7 +56,11 @@ export function SetLine(props: SetLineProps) {
     Keyboard.dismiss();
     selectField(undefined);
     const doubt = unlikelySet(numbers, getUnits(), offeredKg);
-    if (doubt && !(await confirmUnlikely(doubt))) return;
+    if (doubt && !(await confirmUnlikely(doubt))) {
+      const isWeight = unlikelySet({ weightKg: numbers.weightKg }, getUnits(), offeredKg);
+      (isWeight ? weightInput : countInput).current?.focus();
+      return;
+    }
     edit((draft) => tickSet(draft, at, numbers));
     haptic('tick');
     onTick?.(at);
@@ -96,11 +100,12 @@ export function SetLine(props: SetLineProps) {
           width={COLUMN.weight}
           value={set.weightKg}
           offered={offeredKg}
-          quiet={set.done}
+          quiet={live && set.done}
           invalid={faulty === 'weightKg'}
           onChange={(value) => enter('weightKg', value)}
           onFocus={() => selectField({ ...at, field: 'weightKg' })}
           onBlur={stopTyping}
+          submitBehavior="submit"
           onSubmitEditing={() => countInput.current?.focus()}
         />
         <SetInput
@@ -110,7 +115,7 @@ export function SetLine(props: SetLineProps) {
           width={COLUMN.count}
           value={set[measure]}
           offered={offeredCount}
-          quiet={set.done}
+          quiet={live && set.done}
           invalid={faulty === measure}
           onChange={(value) => enter(measure, value)}
           onFocus={() => selectField({ ...at, field: measure })}

@@ -14,7 +14,9 @@ function parseDuration(text: string): Typed {
 export function WorkoutFields({ draft, edit }: { draft: WorkoutDraft; edit: EditDraft }) {
   const today = useToday();
   const [minutesAtFirst] = useState(draft.durationMin);
-  const [duration, setDuration] = useState(minutesAtFirst?.toFixed(0) ?? '');
+  const [duration, setDuration] = useState(
+    minutesAtFirst ? Math.max(1, minutesAtFirst).toFixed(0) : '',
+  );
   const change = (changes: Partial<WorkoutDraft>) =>
     edit((current) => ({ ...current, ...changes }));
 
@@ -54,6 +56,7 @@ export function WorkoutFields({ draft, edit }: { draft: WorkoutDraft; edit: Edit
       </Inline>
       <TextField
         label="Notes"
+        placeholder="Optional"
         multiline
         maxLength={WORKOUT_LIMITS.noteLength}
         value={draft.notes ?? ''}
