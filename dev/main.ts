@@ -1,4 +1,5 @@
 // `npm run dev`: the API, a worker and the app.
+import './server/require-node';
 import { runProcess } from '@midfoot/api';
 import getPort, { portNumbers } from 'get-port';
 import { renderUnicodeCompact } from 'uqr';

@@ -12,6 +12,8 @@ export function openDatabase({ databaseUrl, databasePoolSize }: Settings) {
     connectionTimeoutMillis: 20_000,
     idleTimeoutMillis: 300_000,
     keepAlive: true,
+    // Frees a lifter's lock that a vanished machine still holds.
+    idle_in_transaction_session_timeout: 300_000,
   });
   // A lost connection fails its own queries and leaves the pool. Unheard, it would end the process.
   pool.on('error', () => {});

@@ -4,7 +4,6 @@ export const CONTENT_TYPES = {
   jpg: 'image/jpeg',
   pdf: 'application/pdf',
   mp3: 'audio/mpeg',
-  wav: 'audio/wav',
   json: 'application/json',
 } as const;
 

@@ -56,10 +56,10 @@ export function readPushedEdit(item: unknown, routeType?: RecordType): PushedEdi
   }
   if (!isClientType(type)) return refuse(`Only the server writes ${type} records.`);
 
-  const { data: record, error } = CLIENT_RECORD_SCHEMAS[type].safeParse(fields);
-  if (error) return refuse(describeInvalid(error));
-  const kilobytes = Math.ceil(Buffer.byteLength(JSON.stringify(record)) / 1024);
+  const kilobytes = Math.ceil(Buffer.byteLength(JSON.stringify(fields)) / 1024);
   const limit = SYNC_LIMITS.recordBytes / 1024;
   if (kilobytes > limit) return refuse(`This record is ${kilobytes} KB; the limit is ${limit} KB.`);
+  const { data: record, error } = CLIENT_RECORD_SCHEMAS[type].safeParse(fields);
+  if (error) return refuse(describeInvalid(error));
   return { ...target, action: 'write', record };
 }
