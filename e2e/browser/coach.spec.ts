@@ -1,26 +1,22 @@
-import { randomUUID } from 'node:crypto';
-import { findExercise, SINGLETON_ID } from '@midfoot/shared';
+import { findExercise } from '@midfoot/shared';
 import { drawnClip } from '../../dev/drawn-lifter';
-import { button, expect, expectUsable, field, tab, test, text } from './support';
-
-async function analysedSquat(lifter) {
-  const { path } = await lifter.upload(
-    await drawnClip({ lift: 'squat', reps: 1, faults: { shortRange: 0.8 } }),
-  );
-  const id = randomUUID();
-  await lifter.ok('POST', '/analyses', { id, videoPath: path, liftType: 'squat' });
-  const read = () => lifter.ok('GET', `/analyses/${id}`);
-  await expect.poll(read, { timeout: 90_000 }).toMatchObject({ status: 'done' });
-  return read();
-}
-
-const acceptNotice = (lifter) =>
-  lifter.push('preferences', { id: SINGLETON_ID, aiNoticeAcceptedAt: new Date().toISOString() });
+import {
+  acceptAiNotice,
+  analyzed,
+  button,
+  expect,
+  expectUsable,
+  field,
+  tab,
+  test,
+  text,
+} from './support';
 
 const said = (page, name) => page.getByRole('group', { name, exact: true });
 
 test('acceptance 4: coach chat', async ({ page, context, lifter }) => {
-  const { id, score, measurement } = await analysedSquat(lifter);
+  const clip = await drawnClip({ lift: 'squat', reps: 1, faults: { shortRange: 0.8 } });
+  const { id, score, measurement } = await analyzed(lifter, clip);
   const depth = measurement.checks.find((check) => check.id === 'depth');
   const message = field(page, 'Message');
   await page.goto('/');
@@ -91,7 +87,7 @@ test('a plan is drafted offline, previewed, saved and scheduled', async ({
   context,
   lifter,
 }) => {
-  await acceptNotice(lifter);
+  await acceptAiNotice(lifter);
   await page.goto('/');
   await tab(page, 'Train').click();
   await tab(page, 'Plans').click();
@@ -133,7 +129,7 @@ test('Settings lists what the AI is sent, and can bring the notice back', async 
   page,
   lifter,
 }) => {
-  await acceptNotice(lifter);
+  await acceptAiNotice(lifter);
   await page.goto('/');
   await button(page, 'Settings').click();
   await button(page, /AI and privacy/).click();
