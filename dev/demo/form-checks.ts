@@ -17,9 +17,9 @@ const FILMED: [sessionsAgo: number, set: FilmedSet][] = [
   [40, { lift: 'squat', faults: { shortRange: 1, hipsFirst: 1 } }],
   [26, { lift: 'squat', faults: { hipsFirst: 1 } }],
   [19, { lift: 'bench', faults: { softLockout: 1 } }],
-  [11, { lift: 'deadlift', faults: { hipsFirst: 1 } }],
+  [11, { lift: 'deadlift', faults: { softLockout: 1 } }],
   [3, { lift: 'deadlift' }],
-  [1, { lift: 'squat', faults: { shortRange: 1 }, faultReps: [3] }],
+  [1, { lift: 'squat', faults: { hipsFirst: 1 }, faultReps: [3] }],
 ];
 const REPS = 3;
 

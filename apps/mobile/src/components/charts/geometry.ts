@@ -5,8 +5,8 @@ export const PLOT = { height: 176, top: 10, bottom: 152, left: 36, right: 8 } as
 
 export const VALUE_TICKS = 3;
 
-/** Half the width of the longest date label. */
-const LABEL_REACH = 20;
+const LETTER_WIDTH = 6.5;
+const WIDEST_DATE_LABEL = 40;
 const ROOM_PER_DATE_TICK = 64;
 
 /** Places values between round figures. A near-flat series is not blown up into a cliff. */
@@ -32,12 +32,12 @@ export function timeAxis(from: string, to: string, width: number) {
   const patternFor = (day: string) =>
     !byMonth ? 'd MMM' : day.endsWith('-01-01') ? 'yyyy' : 'MMM';
   const stride = Math.ceil(
-    (days.length * LABEL_REACH * 2) / Math.max(1, width - PLOT.left - PLOT.right),
+    (days.length * WIDEST_DATE_LABEL) / Math.max(1, width - PLOT.left - PLOT.right),
   );
   const ticks = days
     .filter((_, index) => index % stride === 0)
     .map((day) => ({ x: xOf(day), label: formatDay(day, patternFor(day)) }))
-    .filter(({ x }) => x < width - LABEL_REACH);
+    .filter(({ x, label }) => x + (label.length * LETTER_WIDTH) / 2 < width);
   return { xOf, ticks };
 }
 

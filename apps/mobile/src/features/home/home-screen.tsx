@@ -34,11 +34,11 @@ export function HomeScreen() {
               <FormScoreTile />
             </Inline>
             <WeekCard />
-            <WeeklyTraining />
           </Column>
         </>
         <>
           <FirstSteps />
+          <WeeklyTraining />
           <GoalChecklist most={3} />
           <Rows>
             <Row

@@ -1,7 +1,8 @@
 import {
   BADGE_CODES,
   currentStreak,
-  describeDay,
+  daysBetween,
+  formatDay,
   formatNumber,
   formScores,
   LIFT_LABELS,
@@ -15,7 +16,7 @@ import { scoreTone } from '@/features/form-check/score-gauge';
 import { useBadges, usePointEvents } from '@/features/rewards/use-rewards';
 import { useToday } from '@/platform/today';
 import { useRecords } from '@/sync';
-import type { Tone } from '@/theme';
+import { space, type Tone } from '@/theme';
 
 interface TileProps {
   icon: IconName;
@@ -41,12 +42,14 @@ function Tile({ icon, tone, label, value, unit, detail, href }: TileProps) {
         <Icon name={icon} size={16} tone={tone ?? 'faint'} />
       </Inline>
       <Column gap="none">
-        <Text kind="display">
-          {value}
+        <Inline wrap align="baseline" style={styles.figure}>
+          <Text kind="display">{value}</Text>
           {unit ? (
-            <Text kind="label" tone={tone ?? 'soft'} style={styles.unit}>{` ${unit}`}</Text>
+            <Text kind="label" tone={tone}>
+              {unit}
+            </Text>
           ) : null}
-        </Text>
+        </Inline>
         <Text kind="small" tone="soft">
           {detail}
         </Text>
@@ -85,7 +88,7 @@ export function FormScoreTile() {
       tone={scoreTone(latest.value)}
       value={String(latest.value)}
       unit={latest.estimated ? 'AI estimate' : scoreBand(latest.value)}
-      detail={`${LIFT_LABELS[latest.liftType]} · ${describeDay(latest.date, today)}`}
+      detail={`${LIFT_LABELS[latest.liftType]} · ${formatDay(latest.date, daysBetween(latest.date, today) < 365 ? 'd MMM' : 'MMM yyyy')}`}
       href={`/analysis/${latest.analysisId}`}
     />
   );
@@ -94,5 +97,5 @@ export function FormScoreTile() {
 const styles = StyleSheet.create({
   tile: { flex: 1 },
   label: { flexShrink: 1 },
-  unit: { letterSpacing: 0 },
+  figure: { columnGap: space.xs, rowGap: 0 },
 });
