@@ -22,12 +22,11 @@ export const STARTING_WEIGHT_ID = 'starting-weight';
 /** The entries, then the weight given at onboarding as one more. That one earns no points. */
 export function withStartingWeight(
   entries: readonly BodyEntry[],
-  profile: Profile | undefined,
+  profile: Pick<Profile, 'bodyWeight' | 'bodyWeightOn' | 'createdAt'> = {},
 ): readonly BodyEntry[] {
-  if (!profile?.bodyWeight) return entries;
-  const updatedAt = profile.createdAt ?? profile.updatedAt;
+  const { bodyWeight: weightKg, createdAt: updatedAt = '' } = profile;
   const date = profile.bodyWeightOn ?? updatedAt.slice(0, 10);
-  const weightKg = profile.bodyWeight;
+  if (!weightKg || !date) return entries;
   return [...entries, { id: STARTING_WEIGHT_ID, updatedAt, date, weightKg, measurements: [] }];
 }
 

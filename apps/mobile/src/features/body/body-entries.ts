@@ -13,8 +13,13 @@ import {
 // The weight given at onboarding lives in the profile, and is shown and edited as an entry.
 
 const getBodyEntries = derivedValue(
-  () => ({ entries: getRecords('bodyEntry'), profile: getProfile() }),
-  ({ entries, profile }) => [...withStartingWeight(entries, profile)].sort((a, b) => byDate(b, a)),
+  () => {
+    // Not the whole profile, which is replaced whenever its points change.
+    const { bodyWeight, bodyWeightOn, createdAt } = getProfile() ?? {};
+    return { entries: getRecords('bodyEntry'), bodyWeight, bodyWeightOn, createdAt };
+  },
+  ({ entries, ...profile }) =>
+    [...withStartingWeight(entries, profile)].sort((a, b) => byDate(b, a)),
 );
 
 /** Newest first. */
