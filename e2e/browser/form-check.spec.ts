@@ -37,8 +37,7 @@ function blankClip(seconds) {
 }
 
 async function startNew(page) {
-  await page.goto('/');
-  await tab(page, 'Form Check').click();
+  await page.goto('/form-check');
   await button(page, 'New').click();
 }
 
@@ -61,7 +60,7 @@ test('acceptance 2: form analysis', async ({ page, lifter }) => {
   await expectUsable(page);
   await field(page, 'Reps').fill('3');
 
-  // On this machine the upload would be over before anyone could look.
+  // Over loopback the upload would be over before anyone could look.
   await page.route('**/analyses', async (route) => {
     await expect(heading(page, 'Uploading')).toBeVisible();
     await expect(page.getByRole('progressbar')).toHaveAttribute('aria-valuenow', '100');
@@ -180,4 +179,25 @@ test('a draft outlasts being offline and a restart, and its file is sent once', 
   await expect(heading(page, 'Deadlift')).toBeVisible();
   expect(uploads).toHaveLength(1);
   expect(await lifter.list('formAnalysis')).toMatchObject([{ liftType: 'deadlift', retries: 2 }]);
+});
+
+test('a set filmed from a workout goes back to it, and a wrong lift is re-run', async ({
+  page,
+  lifter,
+}) => {
+  await acceptAiNotice(lifter);
+  const uploads = watchUploads(page);
+  await page.goto('/');
+  await button(page, 'Start workout').click();
+  await button(page, 'Film this set').first().click();
+  await expect(page.getByRole('radio', { name: 'Squat' })).toBeChecked();
+  await pickFromLibrary(page, await drawnClip({ lift: 'squat', reps: 1 }));
+  await page.getByRole('radio', { name: 'Bench press' }).click();
+  await button(page, 'Analyze lift').click();
+  await expect(page).toHaveURL('/workout/open');
+
+  await button(page, 'View').click({ timeout: 90_000 });
+  await button(page, 'Re-run as squat').click();
+  await expect(page.getByRole('img', { name: /^Score/ })).toBeVisible({ timeout: 90_000 });
+  expect(uploads).toHaveLength(1);
 });

@@ -5,7 +5,6 @@ import {
   button,
   expect,
   expectUsable,
-  tab,
   test,
   text,
   videoTimes,
@@ -30,8 +29,7 @@ test('the replay shows each finding at its moment, with the skeleton in step', a
     measurement.checks.find((check) => check.id === name),
   );
   const skeletonHeight = async () => (await page.getByTestId('skeleton').boundingBox()).height;
-  await page.goto('/');
-  await tab(page, 'Form Check').click();
+  await page.goto('/form-check');
   await button(page, /Work on: depth/).click();
 
   await expectTime(page, depth.evidence.atSec);
@@ -87,8 +85,7 @@ test('two videos play together, with what changed and a saved comparison', async
   const after = await analyzed(lifter, await drawnClip({ lift: 'squat', reps: 1 }));
   const lead = after.measurement.reps[0].startSec - before.measurement.reps[0].startSec;
   const gap = () => videoTimes(page).then(([left, right]) => right - left);
-  await page.goto('/');
-  await tab(page, 'Form Check').click();
+  await page.goto('/form-check');
   await button(page, /^Squat/)
     .first()
     .click();

@@ -9,27 +9,17 @@ import { router } from 'expo-router';
 import { useRef, useState } from 'react';
 import { StyleSheet, useWindowDimensions, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Button, Column, Inline, Screen, Scroll, Text } from '@/components';
+import { Button, Column, Inline, Screen, Scroll } from '@/components';
 import { openCompare } from '@/features/compare/pair';
 import { DeleteButton } from '@/features/media/delete-button';
 import { usePlayback } from '@/features/replay/playback';
 import { useReducedMotion } from '@/platform/reduced-motion';
 import { space, useFits } from '@/theme';
-import { Coaching } from './coaching';
+import { Advice } from './advice';
 import { Findings } from './findings';
-import { ChangeLift, LooksLike } from './other-lift';
+import { LooksLike } from './other-lift';
 import { ReplayPanel } from './replay-panel';
-import { Safety } from './safety';
-import { SinceLastTime } from './since-last-time';
 import { Verdict } from './verdict';
-
-function Chapter({ title }: { title: string }) {
-  return (
-    <Text role="heading" aria-level={2} kind="title" style={styles.chapter}>
-      {title}
-    </Text>
-  );
-}
 
 function NextSteps({ id, compact }: { id: string; compact?: boolean }) {
   const look = { kind: 'secondary', compact, grow: !compact } as const;
@@ -132,12 +122,7 @@ export function AnalysisDetail({ analysis, atSec }: { analysis: FormAnalysis; at
                 }}
               />
             )}
-            <SinceLastTime analysis={analysis} />
-            <Chapter title="Coaching" />
-            <Coaching analysis={analysis} />
-            <Chapter title="Safety and gear" />
-            <Safety analysis={analysis} />
-            <ChangeLift analysis={analysis} />
+            <Advice analysis={analysis} />
           </Scroll>
         </Column>
       </Inline>
@@ -147,5 +132,4 @@ export function AnalysisDetail({ analysis, atSec }: { analysis: FormAnalysis; at
 
 const styles = StyleSheet.create({
   aboveReplay: { marginBottom: -space.sm },
-  chapter: { marginTop: space.md, marginBottom: -space.md },
 });

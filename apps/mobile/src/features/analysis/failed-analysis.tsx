@@ -11,6 +11,8 @@ export function FailedAnalysis({ analysis }: { analysis: FormAnalysis }) {
   const { id, liftType: lift, loadKg, reps, error } = analysis;
   const retry = useRerun(id);
   const noLift = error === NO_LIFT_DETECTED;
+  const wrongLift = !!analysis.measurement?.looksLike;
+  const needsNewClip = noLift && !wrongLift;
   return (
     <Screen
       title={LIFT_LABELS[lift]}
@@ -22,7 +24,7 @@ export function FailedAnalysis({ analysis }: { analysis: FormAnalysis }) {
           <Inline>
             <Button
               grow
-              kind={noLift ? 'primary' : 'secondary'}
+              kind={needsNewClip ? 'primary' : 'secondary'}
               label="Film again"
               onPress={() =>
                 router.replace({ pathname: '/analysis/new', params: { lift, loadKg, reps } })
@@ -43,13 +45,17 @@ export function FailedAnalysis({ analysis }: { analysis: FormAnalysis }) {
         <Banner
           icon="eye-off"
           title={NO_LIFT_DETECTED}
-          message="Midfoot needs at least one full rep, with your whole body in the picture and in good light."
+          message={
+            wrongLift
+              ? undefined
+              : 'Midfoot needs at least one full rep, with your whole body in the picture and in good light.'
+          }
         />
       ) : (
         <Banner title="This clip could not be scored" message={error} />
       )}
       <LooksLike analysis={analysis} />
-      {noLift && <FilmingGuide lift={lift} />}
+      {needsNewClip && <FilmingGuide lift={lift} />}
       <ChangeLift analysis={analysis} />
     </Screen>
   );

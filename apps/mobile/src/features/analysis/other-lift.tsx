@@ -4,10 +4,10 @@ import { RequestProblem } from '@/features/shell/request-problem';
 import { useRerun } from './use-rerun';
 
 /** Shows when the movement is plainly another lift than the one chosen. */
-export function LooksLike({ analysis: { id, liftType, measurement } }: { analysis: FormAnalysis }) {
+export function LooksLike({ analysis: { id, status, measurement } }: { analysis: FormAnalysis }) {
   const rerun = useRerun(id);
   const lift = measurement?.looksLike;
-  if (!lift || lift === liftType) return null;
+  if (!lift) return null;
   const name = LIFT_LABELS[lift].toLowerCase();
   return (
     <Column gap="sm">
@@ -19,7 +19,7 @@ export function LooksLike({ analysis: { id, liftType, measurement } }: { analysi
       />
       <RequestProblem error={rerun.error} />
       <Button
-        kind="secondary"
+        kind={status === 'failed' ? 'primary' : 'secondary'}
         icon="refresh"
         label={`Re-run as ${name}`}
         busy={rerun.isPending}

@@ -56,7 +56,7 @@ export function UploadingAnalysis({ upload }: { upload: Upload<ClipDetails> }) {
           tone="caution"
           icon="cloud-offline"
           title={problem}
-          message="Your clip is kept on this device, and Midfoot will try again."
+          message="Your clip is kept on this device until it can be sent."
         />
       )}
       <StatusCard

@@ -76,6 +76,7 @@ const useStyles = themedStyles((palette) => ({
   rep: {
     flexGrow: 1,
     minWidth: 96,
+    maxWidth: 220,
     gap: 3,
     paddingHorizontal: 9,
     paddingVertical: space.sm,

@@ -4,9 +4,9 @@ import { Card, Column, Icon, Inline, ProgressBar, Text } from '@/components';
 import { space, usePalette } from '@/theme';
 
 const STEPS = [
-  { status: 'uploading', name: 'Uploading', detail: 'Your clip is sent' },
-  { status: 'queued', name: 'Queued', detail: 'It waits its turn' },
-  { status: 'analyzing', name: 'Analyzing', detail: 'Every rep is measured and scored' },
+  { status: 'uploading', name: 'Uploading', detail: 'Sending your clip' },
+  { status: 'queued', name: 'Queued', detail: 'Waiting its turn' },
+  { status: 'analyzing', name: 'Analyzing', detail: 'Measuring and scoring each rep' },
 ] as const;
 
 interface StatusCardProps {

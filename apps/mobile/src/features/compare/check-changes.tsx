@@ -1,10 +1,10 @@
 import {
   compareMeasurements,
+  dotted,
   isSameLift,
   listOf,
   type CheckChange,
   type FormAnalysis,
-  type MeasuredCheck,
 } from '@midfoot/shared';
 import { Row, Rows, Section, Tag, Text } from '@/components';
 import { figureOf, RESULTS } from '@/features/analysis/check-results';
@@ -15,19 +15,22 @@ const TRENDS = {
   same: { label: 'Same' },
 } as const;
 
-const stateOf = ({ result, evidence }: MeasuredCheck) =>
-  RESULTS[result].label + (evidence ? `, ${figureOf(evidence)}` : '');
+function describeChange({ before, after }: CheckChange): string {
+  const [was, is] = [before, after].map(({ result }) => RESULTS[result].label);
+  return dotted(
+    was === is ? `${is} both times` : `${was} → ${is}`,
+    !!before.evidence &&
+      !!after.evidence &&
+      `${figureOf(before.evidence)} → ${figureOf(after.evidence)}`,
+  );
+}
 
-export function CheckChangeRow({
-  change: { title, trend, before, after },
-}: {
-  change: CheckChange;
-}) {
+export function CheckChangeRow({ change }: { change: CheckChange }) {
   return (
     <Row
-      title={title}
-      detail={`${stateOf(before)} → ${stateOf(after)}`}
-      value={<Tag {...TRENDS[trend]} />}
+      title={change.title}
+      detail={describeChange(change)}
+      value={<Tag {...TRENDS[change.trend]} />}
     />
   );
 }

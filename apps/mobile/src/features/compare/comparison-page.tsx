@@ -63,7 +63,7 @@ export function ComparisonPage({ children, changes, ...pair }: ComparisonPagePro
             saved && (
               <Button
                 compact
-                kind="plain"
+                kind="secondary"
                 label="Delete"
                 aria-label="Delete comparison"
                 onPress={() => remove(saved)}

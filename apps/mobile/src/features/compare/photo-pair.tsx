@@ -9,12 +9,9 @@ import {
   weight,
   type ProgressPhoto,
 } from '@midfoot/shared';
-import { StyleSheet } from 'react-native';
 import { Column, Inline, Stat, Stats, Text } from '@/components';
-import { StoredPicture } from '@/features/media/picture';
-import { describePhoto } from '@/features/photos/poses';
+import { FullPhoto } from '@/features/photos/full-photo';
 import { useRecords, useUnits } from '@/sync';
-import { corner } from '@/theme';
 import { SIDES, type Pair } from './pair';
 import { SideButton } from './side-button';
 
@@ -47,14 +44,7 @@ export function PhotoPair({ pair }: { pair: Pair<ProgressPhoto> }) {
         </Inline>
         <Inline>
           {[left, right].map((photo) => (
-            <StoredPicture
-              key={photo.id}
-              path={photo.path}
-              thumbPath={photo.thumbPath}
-              label={describePhoto(photo)}
-              fit="contain"
-              style={styles.photo}
-            />
+            <FullPhoto key={photo.id} photo={photo} size={{ flex: 1, aspectRatio: 2 / 3 }} />
           ))}
         </Inline>
       </Column>
@@ -76,7 +66,3 @@ export function PhotoPair({ pair }: { pair: Pair<ProgressPhoto> }) {
     </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  photo: { flex: 1, aspectRatio: 3 / 4, borderRadius: corner.card },
-});

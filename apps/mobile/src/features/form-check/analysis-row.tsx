@@ -17,6 +17,7 @@ import { ScoreGauge } from './score-gauge';
 
 function headline(analysis: FormAnalysis): string | undefined {
   const { status, error, measurement } = analysis;
+  if (measurement?.looksLike) return 'Looks like another lift';
   if (status === 'failed') return error === NO_LIFT_DETECTED ? error : 'Open it to retry';
   if (status !== 'done') return undefined;
   if (isEstimated(analysis)) return AI_ESTIMATE;
@@ -39,6 +40,7 @@ export function AnalysisRow({
 }) {
   const units = useUnits();
   const today = useToday();
+  const unbrokenSet = describeSet(analysis, units)?.replaceAll(' ', '\u00A0');
   const note = headline(analysis);
   return (
     <Card onPress={onPress} style={styles.card}>
@@ -46,7 +48,7 @@ export function AnalysisRow({
       <Column gap="none" grow>
         <Text kind="strong">{LIFT_LABELS[analysis.liftType]}</Text>
         <Text kind="small" tone="soft">
-          {dotted(describeDay(analysis.date, today), describeSet(analysis, units))}
+          {dotted(describeDay(analysis.date, today), unbrokenSet)}
         </Text>
         {note ? (
           <Text kind="small" tone="faint" numberOfLines={1}>

@@ -1,22 +1,12 @@
-import { isPending, LIFT_LABELS, type FormAnalysis } from '@midfoot/shared';
+import { isPending, type FormAnalysis } from '@midfoot/shared';
 import { useQuery } from '@tanstack/react-query';
-import { router, usePathname } from 'expo-router';
+import { usePathname } from 'expo-router';
 import { useEffect } from 'react';
 import { api, ApiError } from '@/api';
-import { toast } from '@/components';
 import { photoUploads } from '@/features/photos/photo-uploads';
-import { haptic } from '@/platform/haptics';
-import {
-  accountData,
-  getRecord,
-  getRecords,
-  receiveRecord,
-  syncNow,
-  useAccountData,
-  useRecords,
-} from '@/sync';
+import { accountData, getRecord, receiveRecord, syncNow, useRecords } from '@/sync';
 import { clipUploads } from './clip-uploads';
-import { describeScore } from './describe-analysis';
+import { announceOutcomes } from './outcome-news';
 
 const POLL_MS = { quick: 500, slow: 3000 };
 const QUICK_POLLS = 60;
@@ -49,44 +39,12 @@ function Poll({ id }: { id: string }) {
   return null;
 }
 
-function announce(analysis: FormAnalysis, openPath: string) {
-  const { id, liftType, status } = analysis;
-  const path = `/analysis/${id}`;
-  if (status === 'done') haptic('success');
-  if (openPath === path) return;
-  const action = { label: 'View', onPress: () => router.push(path) };
-  const lift = LIFT_LABELS[liftType];
-  if (status === 'done') {
-    toast(`${lift} scored ${describeScore(analysis)}`, {
-      icon: 'checkmark-circle',
-      tone: 'good',
-      action,
-    });
-  } else {
-    toast(`${lift} could not be scored`, { icon: 'alert-circle', tone: 'bad', action });
-  }
-}
-
-/** Tells of each analysis that ends, whether a poll or a sync brought the news. */
-function announceResults(openPath: string) {
-  let known = getRecords('formAnalysis');
-  return useAccountData.subscribe(() => {
-    const before = known;
-    known = getRecords('formAnalysis');
-    if (known === before) return;
-    for (const { id } of before.filter(isPending)) {
-      const analysis = getRecord('formAnalysis', id);
-      if (analysis && !isPending(analysis)) announce(analysis, openPath);
-    }
-  });
-}
-
 /** Sends waiting clips and photos, and follows unfinished analyses, whichever screen is open. */
 export function FormCheckWatcher() {
   const openPath = usePathname();
   useEffect(() => clipUploads.keepSending(), []);
   useEffect(() => photoUploads.keepSending(), []);
-  useEffect(() => announceResults(openPath), [openPath]);
+  useEffect(() => announceOutcomes(openPath), [openPath]);
   return useRecords('formAnalysis')
     .filter((analysis) => isPending(analysis) || analysis.mediaPending)
     .map(({ id }) => <Poll key={id} id={id} />);

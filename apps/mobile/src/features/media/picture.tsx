@@ -10,7 +10,7 @@ interface FrameProps {
   label?: string;
   fit?: 'cover' | 'contain';
   blurred?: boolean;
-  /** Shown until there is a picture. */
+  /** Shown while there is no picture. */
   icon?: IconName;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
@@ -18,13 +18,14 @@ interface FrameProps {
 
 export function Picture({
   uri,
+  subject,
   label = '',
   fit = 'cover',
   blurred,
-  icon = 'image-outline',
+  icon,
   style,
   children,
-}: FrameProps & { uri: string | undefined }) {
+}: FrameProps & { uri: string | undefined; subject?: string }) {
   const styles = useStyles();
   return (
     <View style={[styles.frame, style]}>
@@ -35,30 +36,27 @@ export function Picture({
           accessible={!!label}
           contentFit={fit}
           blurRadius={blurred ? 16 : undefined}
-          recyclingKey={uri}
+          recyclingKey={subject}
           // The library's own disk cache would outlive a deleted photo or account.
           cachePolicy="memory"
           style={StyleSheet.absoluteFill}
         />
       ) : (
-        <Icon name={icon} size={22} tone="faint" />
+        icon && <Icon name={icon} size={22} tone="faint" />
       )}
       {children}
     </View>
   );
 }
 
-interface StoredPictureProps extends FrameProps {
-  path: string | undefined;
-  /** Stands in until the picture itself has been downloaded. */
-  thumbPath?: string;
-}
-
 /** A picture that the server keeps. */
-export function StoredPicture({ path, thumbPath, ...frame }: StoredPictureProps) {
-  const full = useMediaUri(path);
-  const thumbnail = useMediaUri(thumbPath);
-  return <Picture uri={full.data ?? thumbnail.data} {...frame} />;
+export function StoredPicture({
+  path,
+  icon = 'image-outline',
+  ...frame
+}: FrameProps & { path: string | undefined }) {
+  const { data, isLoading } = useMediaUri(path);
+  return <Picture uri={data} subject={path} icon={isLoading ? undefined : icon} {...frame} />;
 }
 
 const useStyles = themedStyles((palette) => ({

@@ -22,8 +22,12 @@ export interface Upload<Details = unknown> {
 /** Makes the record for a file that has arrived. A 404 means that the server no longer has it. */
 type Finish<Details> = (upload: Upload<Details>, stored: StoredMedia) => Promise<void>;
 
-const REFUSALS = [400, 413, 415, 422];
-const statusOf = (error: unknown) => (error instanceof ApiError ? error.status : 0);
+const isRefusal = (error: unknown) =>
+  error instanceof ApiError &&
+  [400, 413, 415, 422].includes(error.status) &&
+  error.code !== 'storage-full';
+
+const isMissing = (error: unknown) => error instanceof ApiError && error.status === 404;
 
 const useShares = create<Record<string, number | undefined>>(() => ({}));
 
@@ -67,7 +71,7 @@ export class UploadQueue<Details> {
       await this.deliver(upload, attempt.signal);
       this.remove(id);
     } catch (error) {
-      this.update(id, { problem: messageOf(error), refused: REFUSALS.includes(statusOf(error)) });
+      this.update(id, { problem: messageOf(error), refused: isRefusal(error) });
     } finally {
       this.running.delete(id);
       useShares.setState({ [id]: undefined });
@@ -101,7 +105,7 @@ export class UploadQueue<Details> {
     try {
       await this.finish(upload, stored);
     } catch (error) {
-      if (!upload.stored || statusOf(error) !== 404) throw error;
+      if (!upload.stored || !isMissing(error)) throw error;
       await this.deliver({ ...upload, stored: undefined }, signal);
     }
   }

@@ -5,8 +5,8 @@ import {
   Card,
   Column,
   confirm,
+  Icon,
   IconButton,
-  IconTile,
   Inline,
   ProgressBar,
   Text,
@@ -37,7 +37,11 @@ export function UploadRow<Details>({ title, upload, queue }: UploadRowProps<Deta
   return (
     <Card style={styles.card}>
       <Inline gap="md">
-        <IconTile name={waiting && refused ? 'alert-circle' : 'cloud-upload-outline'} tone={tone} />
+        <Icon
+          size={22}
+          name={waiting && refused ? 'alert-circle' : 'cloud-upload-outline'}
+          tone={tone}
+        />
         <Column gap="none" grow>
           <Text kind="strong">{title}</Text>
           <Text kind="small" tone={waiting ? tone : 'faint'} tabular={!waiting}>
@@ -61,4 +65,6 @@ export function UploadRow<Details>({ title, upload, queue }: UploadRowProps<Deta
   );
 }
 
-const styles = StyleSheet.create({ card: { gap: space.sm, padding: space.md } });
+const styles = StyleSheet.create({
+  card: { gap: space.sm, padding: space.md, paddingRight: space.sm },
+});

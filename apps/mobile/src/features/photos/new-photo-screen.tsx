@@ -19,6 +19,7 @@ import { Picture } from '@/features/media/picture';
 import { RequestProblem } from '@/features/shell/request-problem';
 import type { LocalMedia } from '@/platform/media-picker';
 import { useToday } from '@/platform/today';
+import { useRecords } from '@/sync';
 import { corner } from '@/theme';
 import { PhotoFields } from './photo-fields';
 import { photoUploads } from './photo-uploads';
@@ -31,8 +32,13 @@ export function NewPhotoScreen() {
   const [chosen, setChosen] = useState<Partial<PhotoDetails>>({});
   const capture = useCapture('photo', setPhoto);
   const markSaved = useDiscardGuard(!!photo);
+  const todays = useRecords('progressPhoto').filter(({ takenAt }) => takenAt === today);
+  const [likelyPose] = useState(
+    PHOTO_POSES.find((pose) => pose === params.pose) ??
+      PHOTO_POSES.find((pose) => !todays.some((taken) => taken.pose === pose)),
+  );
   const details: PhotoDetails = {
-    pose: PHOTO_POSES.find((pose) => pose === params.pose) ?? 'front',
+    pose: likelyPose ?? 'front',
     takenAt: photo?.takenOn && photo.takenOn < today ? photo.takenOn : today,
     ...chosen,
   };

@@ -4,19 +4,19 @@ import { useWindowDimensions } from 'react-native';
 import { Card, Column, IconButton, Inline, Screen, Section, Text } from '@/components';
 import { CoachProse } from '@/features/coach';
 import { DeleteButton } from '@/features/media/delete-button';
-import { StoredPicture } from '@/features/media/picture';
 import { NotFoundScreen } from '@/features/shell/not-found-screen';
-import { saveRecord, useRecords } from '@/sync';
-import { corner } from '@/theme';
+import { saveRecord } from '@/sync';
+import { FullPhoto } from './full-photo';
 import { PairButtons } from './pair-buttons';
 import { PhotoFields } from './photo-fields';
 import { describePhoto } from './poses';
+import { usePhotos } from './use-photos';
 
 /** One photo at full size. With `pose`, the arrows step through that pose alone. */
 export function PhotoScreen() {
   const { id, pose = 'all' } = useLocalSearchParams<{ id: string; pose?: string }>();
   const { height } = useWindowDimensions();
-  const photos = useRecords('progressPhoto').filter(
+  const photos = usePhotos().filter(
     (other) => pose === 'all' || other.pose === pose || other.id === id,
   );
   const at = photos.findIndex((other) => other.id === id);
@@ -31,13 +31,7 @@ export function PhotoScreen() {
       footer={<PairButtons photoId={id} />}
     >
       <Column gap="xs">
-        <StoredPicture
-          path={photo.path}
-          thumbPath={photo.thumbPath}
-          label={describePhoto(photo)}
-          fit="contain"
-          style={{ height: Math.round(height * 0.56), borderRadius: corner.card }}
-        />
+        <FullPhoto photo={photo} size={{ height: Math.round(height * 0.56) }} />
         <Inline justify="space-between">
           <IconButton
             repeatable

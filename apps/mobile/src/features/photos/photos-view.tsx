@@ -4,17 +4,17 @@ import { useState } from 'react';
 import { Button, Chips, Column, EmptyState, Scroll } from '@/components';
 import { useUploads } from '@/features/media/upload-queue';
 import { UploadRow } from '@/features/media/upload-row';
-import { useRecords } from '@/sync';
 import { PairButtons } from './pair-buttons';
 import { PhotoGrid } from './photo-grid';
 import { photoUploads } from './photo-uploads';
 import { describePhoto, POSES } from './poses';
+import { usePhotos } from './use-photos';
 
 type Filter = PhotoPose | 'all';
 const FILTERS = [{ value: 'all', label: 'All' } as const, ...POSES];
 
 export function PhotosView() {
-  const photos = useRecords('progressPhoto');
+  const photos = usePhotos();
   const uploads = useUploads(photoUploads);
   const [filter, setFilter] = useState<Filter>('all');
   const shown = filter === 'all' ? photos : photos.filter(({ pose }) => pose === filter);

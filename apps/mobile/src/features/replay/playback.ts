@@ -19,6 +19,7 @@ interface PlaybackState {
   rate: number;
 }
 
+const NEAR_END_SEC = 0.2;
 const MOST_DRIFT_SEC = 0.1;
 /** A phone's player reports its old position for about this long after a seek. */
 const SEEK_MS = 400;
@@ -62,7 +63,8 @@ export class Playback {
   align(track: Track): void {
     const { atSec, playing, rate } = this.state.getState();
     const lastSec = lengthOf(track);
-    const runs = playing && atSec < lastSec;
+    // A browser would start a video over that is played at its end.
+    const runs = playing && (track === this.tracks[0] || atSec < lastSec - NEAR_END_SEC);
     if (!runs) track.player.pause();
     track.player.currentTime = positionFor(track, Math.min(atSec, lastSec));
     this.soughtAt = Date.now();
@@ -83,7 +85,10 @@ export class Playback {
     if (lengthSec === 0) return;
     this.stopClock();
     this.untilSec = untilSec;
-    this.update({ atSec: fromSec ?? (atSec > lengthSec - 0.2 ? 0 : atSec), playing: true });
+    this.update({
+      atSec: fromSec ?? (atSec > lengthSec - NEAR_END_SEC ? 0 : atSec),
+      playing: true,
+    });
     this.frame = requestAnimationFrame(() => this.tick());
   }
 
@@ -131,7 +136,7 @@ export class Playback {
     if (atSec >= endSec) return this.show(endSec);
     this.state.setState({ atSec });
     const hasDrifted = (track: Track) =>
-      atSec < lengthOf(track) && Math.abs(timeOf(track) - atSec) > MOST_DRIFT_SEC;
+      atSec < lengthOf(track) - NEAR_END_SEC && Math.abs(timeOf(track) - atSec) > MOST_DRIFT_SEC;
     // All of them seek, so that each loses the same time in doing so.
     if (sinceSeekMs > 2 * SEEK_MS && others.some(hasDrifted)) this.update({ atSec });
   }

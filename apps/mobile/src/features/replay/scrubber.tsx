@@ -48,7 +48,7 @@ export function Scrubber({
       <View style={styles.track}>
         {reps && lengthSec > 0 && <RepMarks reps={reps} lengthSec={lengthSec} />}
         <Slider
-          aria-label="Position in the video"
+          accessibilityLabel="Position in the video"
           aria-valuemin={0}
           aria-valuemax={Math.ceil(lengthSec)}
           aria-valuenow={Math.round(atSec)}

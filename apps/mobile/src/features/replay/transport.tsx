@@ -23,7 +23,7 @@ export function Transport({ playback, reps, drawn, onDrawn }: TransportProps) {
   return (
     <Column gap="xs">
       <Scrubber playback={playback} reps={reps} />
-      <Inline justify="space-between">
+      <Inline gap="none" justify="space-between">
         <Touchable
           {...each}
           aria-label={`Speed: ${rate}×`}
