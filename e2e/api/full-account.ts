@@ -15,6 +15,8 @@ export async function fullAccount(server) {
   await lifter.push('workout', { ...benchWorkout('2026-03-02', 100), id, notes: PRIVATE_TEXT });
   await lifter.push('progressPhoto', photoRecord(id, photo.path));
   await lifter.ok('POST', '/analyses', { id: 'waiting', videoPath, liftType: 'squat' });
+  const { challenges } = await lifter.ok('GET', '/challenges');
+  for (const challenge of challenges) await lifter.ok('POST', `/challenges/${challenge.id}/join`);
   await storeAsServer(
     server,
     lifter,

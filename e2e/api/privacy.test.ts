@@ -103,7 +103,12 @@ describe('every table', () => {
     const namesWithout = async (trait) =>
       (await tables()).flatMap((table) => (table[trait] ? [] : table.name));
     expect(await namesWithout('secured')).toEqual([]);
-    expect(await namesWithout('owned')).toEqual(['attempts', 'users', 'verifications']);
+    expect(await namesWithout('owned')).toEqual([
+      'attempts',
+      'challenge_tallies',
+      'users',
+      'verifications',
+    ]);
   });
 
   test("hides other lifters' rows from a query that forgets its filter", async () => {

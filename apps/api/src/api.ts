@@ -6,6 +6,7 @@ import { ExpressAdapter, type NestExpressApplication } from '@nestjs/platform-ex
 import compression from 'compression';
 import { AccountsModule } from './accounts/accounts.module';
 import { AnalysesModule } from './analyses/analyses.module';
+import { ChallengesModule } from './challenges/challenges.module';
 import { CoachModule } from './coach/coach.module';
 import { CoreModule, type ServerParts } from './core.module';
 import { DeletionModule } from './deletion/deletion.module';
@@ -27,6 +28,7 @@ import { RewardsModule } from './rewards/rewards.module';
     DiscoveryModule,
     AccountsModule,
     AnalysesModule,
+    ChallengesModule,
     CoachModule,
     DeletionModule,
     ExportModule,

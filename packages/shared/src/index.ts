@@ -1,5 +1,6 @@
 export * from './catalogue';
 export * from './chat';
+export * from './challenges';
 export * from './contracts';
 export * from './dates';
 export * from './form-changes';
