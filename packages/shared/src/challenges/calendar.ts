@@ -5,7 +5,7 @@ import { firstOfMonth, lastOfMonth, mondayOf, shiftDay } from '../dates';
 
 const METRIC_NAMES = {
   workouts: 'workouts',
-  cardioKm: 'cardio distance',
+  cardioKm: 'cardio',
   formChecks: 'form checks',
 };
 export type ChallengeMetric = keyof typeof METRIC_NAMES;
