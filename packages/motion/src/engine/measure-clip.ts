@@ -1,11 +1,9 @@
 import type { LiftType, Measurement, Replay } from '@midfoot/shared';
-import { chooseLifter, tracksOf, watchReps } from '../follow/lifter';
 import { Reel } from '../follow/reel';
-import { trackPlate } from '../plate/track-plate';
 import type { FindPeople } from '../pose/estimator';
 import { replayOf } from '../scoring/replay';
-import { findView, scoreTracks } from '../scoring/score-tracks';
-import type { Tracks } from '../tracks';
+import { scoreTracks } from '../scoring/score-tracks';
+import { trackLift } from '../track-lift';
 import { decodeFrames } from '../video/decode';
 import { playbackFps } from '../video/playback-copy';
 import { probeVideo } from '../video/probe';
@@ -19,17 +17,6 @@ export interface MeasuredClip {
   thumbnail: Buffer;
 }
 
-export async function trackLifter(reel: Reel): Promise<Tracks> {
-  const { frames, liftType } = reel;
-  const lifter = await chooseLifter(reel);
-  const view = findView(tracksOf(reel, lifter.trail), liftType);
-  const [trail, plate] = await Promise.all([
-    watchReps(reel, lifter),
-    view === 'side' && liftType !== 'other' ? trackPlate(frames, lifter, liftType) : null,
-  ]);
-  return { ...tracksOf(reel, trail), plate };
-}
-
 export async function measureClip(
   file: string,
   liftType: LiftType,
@@ -38,7 +25,7 @@ export async function measureClip(
 ): Promise<MeasuredClip> {
   const video = await probeVideo(file, signal);
   const frames = await decodeFrames(file, video, signal);
-  const tracks = await trackLifter(
+  const tracks = await trackLift(
     new Reel(frames, video.durationSec, liftType, findPeople, signal),
   );
   const measurement = scoreTracks(tracks, liftType);

@@ -43,7 +43,7 @@ export class Subprocess<Input, Output> {
       serialization: 'advanced',
       stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
     });
-    lowerPriority(child);
+    lowerPriority(child, 'score');
     const forget = (cause: unknown) => {
       if (this.#child !== child) return;
       this.#child = undefined;

@@ -1,25 +1,28 @@
 // Telling people apart from their joints alone.
 import { JOINTS, type LiftType } from '@midfoot/shared';
-import type { Crop } from '../pose/estimator';
 import { distance } from '../scoring/body/geometry';
 import { jointOf, type Part } from '../scoring/body/pose';
-import { mean } from '../scoring/series';
-import type { Keypoint } from '../tracks';
+import { clamp, least, mean, most } from '../scoring/series';
+import type { Keypoint, Point } from '../tracks';
 import type { Size } from '../video/picture-filters';
 
 /** Below this score the model is guessing. */
-const SEEN = 0.2;
+export const SEEN = 0.2;
 
 const sidesOf = (joints: Keypoint[], part: Part) =>
   [jointOf({ joints }, 'left', part), jointOf({ joints }, 'right', part)] as const;
+
+export const along = (from: Point, to: Point, share: number): Point => ({
+  x: from.x + (to.x - from.x) * share,
+  y: from.y + (to.y - from.y) * share,
+});
 
 /** Between the left and right joint, nearer the surer one. */
 export function middleOf(joints: Keypoint[], part: Part): Keypoint {
   const [left, right] = sidesOf(joints, part);
   const share = right.score / (left.score + right.score || 1);
   return {
-    x: left.x + (right.x - left.x) * share,
-    y: left.y + (right.y - left.y) * share,
+    ...along(left, right, share),
     score: Math.max(left.score, right.score),
   };
 }
@@ -60,33 +63,25 @@ export function likeness(a: Keypoint[], b: Keypoint[], apartSec: number): number
   return (near / weights) * sizeMatch ** 2;
 }
 
+/** From 0 to 1. Through a rep a lifter's feet stay put, and their weight stays over them. */
+export function leftTheSpot(a: Keypoint[], b: Keypoint[]): number {
+  const feet = (joints: Keypoint[]) =>
+    sidesOf(joints, 'ankle').filter(({ score }) => score > 2 * SEEN);
+  const steps = feet(a).flatMap((from) => feet(b).map((to) => distance(from, to)));
+  const sway = mean(
+    (['shoulder', 'hip', 'knee'] as const).map((part) => middleOf(b, part).x - middleOf(a, part).x),
+  );
+  const nearerTheCamera = bodySize(b) - bodySize(a);
+  return clamp(
+    (most([least(steps), Math.abs(sway), nearerTheCamera]) / bodySize(a) - 0.15) / 0.2,
+    0,
+    1,
+  );
+}
+
 /** What is known of a clip before anyone is found in it. */
 export interface Scene extends Size {
   liftType: LiftType;
-}
-
-/**
- * The model prefers upright people, and so a spotter to someone on a bench. Tilted this far toward
- * the lifter's head, the picture favours neither, and the one in the middle wins.
- */
-export const BENCH_TILT = Math.PI / 4;
-
-/** The framing that the model was trained on: hips in the middle, and room around the limbs. */
-export function cropAround(joints: Keypoint[], { width, height, liftType }: Scene): Crop {
-  const { x, y } = middleOf(joints, 'hip');
-  const size = bodySize(joints);
-  const reaches = joints
-    .filter(({ score }) => score > SEEN)
-    .map((joint) => Math.max(Math.abs(joint.x - x), Math.abs(joint.y - y)));
-  const longSide = Math.max(width, height);
-  const side = Math.max(3.6 * size, 2.4 * Math.max(...reaches), longSide / 8);
-  const lean = (middleOf(joints, 'shoulder').x - x) / size;
-  return {
-    x,
-    y,
-    side: Math.min(side, longSide * 1.2),
-    tilt: liftType === 'bench' ? lean * BENCH_TILT : 0,
-  };
 }
 
 /** How much this person looks like the one being filmed: large, plain to see and central. */

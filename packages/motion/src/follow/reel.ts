@@ -2,13 +2,17 @@ import type { LiftType } from '@midfoot/shared';
 import type { Crop, FindPeople } from '../pose/estimator';
 import type { Person } from '../pose/read-heads';
 import type { PoseFrame } from '../tracks';
-import { type Frame, planesOf, sample } from '../video/frame';
+import { type Frame, nearestTo, planesOf, sample } from '../video/frame';
+import { type Outfit, outfitOf } from './outfit';
+import { paintOver } from './paint-over';
 
 /** A person in one of the decoded frames. */
 export interface Sighting extends Person, PoseFrame {
   index: number;
+  outfit: Outfit;
 }
 
+const STAYS_PUT_SEC = 0.4;
 const PROBES_A_SIDE = 48;
 /** More than a camera's noise, out of 255. */
 const VISIBLE_CHANGE = 16;
@@ -16,7 +20,11 @@ const STILL_SHARE = 0.004;
 
 function brighterOnTheRight(frame: Frame): boolean {
   const [{ values, width }] = planesOf(frame);
-  return values.reduce((sum, value, at) => sum + value * ((at % width) - (width - 1) / 2), 0) > 0;
+  let balance = 0;
+  for (let at = 0; at < values.length; at++) {
+    balance += (values[at] ?? 0) * ((at % width) - (width - 1) / 2);
+  }
+  return balance > 0;
 }
 
 /** A clip's frames, and the pose model to look at them with. */
@@ -35,6 +43,7 @@ export class Reel {
     readonly liftType: LiftType,
     private readonly findPeople: FindPeople,
     private readonly signal?: AbortSignal,
+    private readonly onlookers: Sighting[][] = [],
   ) {
     const first = this.frame(0);
     this.width = first.width;
@@ -48,10 +57,31 @@ export class Reel {
     return frame;
   }
 
-  async look(index: number, crop: Crop): Promise<Sighting[]> {
+  /** The same clip with the person on this trail greyed out. */
+  without(trail: Sighting[]): Reel {
+    const { frames, durationSec, liftType, findPeople, signal, onlookers } = this;
+    return new Reel(frames, durationSec, liftType, findPeople, signal, [...onlookers, trail]);
+  }
+
+  /** The people in a crop, surest first. Hiding one lets the model attend to another. */
+  async look(index: number, crop: Crop, hidden?: Sighting): Promise<Sighting[]> {
     const frame = this.frame(index);
-    const people = await this.findPeople(frame, { ...crop, mirrored: this.mirrored }, this.signal);
-    return people.map((person) => ({ ...person, index, atSec: frame.atSec }));
+    const shown = this.onlookers
+      .map((trail) => nearestTo(trail, frame.atSec))
+      .filter(({ atSec }) => Math.abs(atSec - frame.atSec) < STAYS_PUT_SEC)
+      .concat(hidden ?? [])
+      .reduce((painted, { joints }) => paintOver(painted, joints), frame);
+    const people = await this.findPeople(
+      shown,
+      { ...crop, mirrored: this.mirrored !== Boolean(crop.mirrored) },
+      this.signal,
+    );
+    return people.map((person) => ({
+      ...person,
+      index,
+      atSec: frame.atSec,
+      outfit: outfitOf(frame, person.joints),
+    }));
   }
 
   /** Whether nothing moves inside the crop from one frame through to another. */

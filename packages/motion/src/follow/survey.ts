@@ -2,7 +2,9 @@
 // is shown the whole frame and parts of it, at several moments.
 import type { Crop } from '../pose/estimator';
 import type { Reel, Sighting } from './reel';
-import { BENCH_TILT, cropAround, likeness, presence, prominence } from './likeness';
+import { BENCH_TILT, cropAround } from './framing';
+import { likeness, presence, prominence } from './likeness';
+import { resemblance } from './seek';
 import { STRIDE } from './trail';
 
 /** Shares of the clip. Its ends often show someone at the phone. */
@@ -11,13 +13,19 @@ const WORTH_A_LOOK = 0.3;
 const SURELY_A_PERSON = 0.42;
 const MOST_CLOSE_LOOKS = 8;
 
+/** Someone who could be the lifter, and a sighting to start following them from. */
+export interface Candidate {
+  reel: Reel;
+  start: Sighting;
+  promise: number;
+}
+
 function partsOf({ width, height, mirrored, liftType }: Reel, moment: number): Crop[] {
   const [shortSide, longSide] = [Math.min(width, height), Math.max(width, height)];
   const part = (across: number, down: number, side: number) => ({
     x: width * (mirrored ? 1 - across : across),
     y: height * down,
     side,
-    tilt: 0,
   });
   const near = Math.max(longSide * 0.56, height * 0.75);
   const upright =
@@ -35,10 +43,8 @@ async function lookCloser(reel: Reel, glance: Sighting): Promise<Sighting[]> {
   return people.slice(0, 1).filter(({ joints }) => presence(joints) > SURELY_A_PERSON);
 }
 
-/** Sightings to start following from, the likeliest lifter first. One person may have several. */
-export async function surveyPeople(reel: Reel): Promise<Sighting[]> {
-  const byProminence = (a: Sighting, b: Sighting) =>
-    prominence(b.joints, reel) - prominence(a.joints, reel);
+/** One person may be listed several times. */
+export async function surveyPeople(reel: Reel): Promise<Candidate[]> {
   const looks = MOMENTS.flatMap((share, moment) =>
     partsOf(reel, moment).map((crop) =>
       reel.look(Math.floor((share * reel.frames.length) / STRIDE) * STRIDE, crop),
@@ -47,12 +53,19 @@ export async function surveyPeople(reel: Reel): Promise<Sighting[]> {
   const glances = (await Promise.all(looks))
     .flat()
     .filter(({ joints }) => presence(joints) > WORTH_A_LOOK)
-    .sort(byProminence);
+    .sort((a, b) => prominence(b.joints, reel) - prominence(a.joints, reel));
   const distinct = glances.filter(({ index, joints }, at) =>
     glances
       .slice(0, at)
       .every((other) => other.index !== index || likeness(joints, other.joints, 0) < 0.6),
   );
   const closer = distinct.slice(0, MOST_CLOSE_LOOKS).map((glance) => lookCloser(reel, glance));
-  return (await Promise.all(closer)).flat().sort(byProminence);
+  const people = (await Promise.all(closer)).flat();
+  return people.map((start) => {
+    // A passer-by is seen at one moment only.
+    const stays = people.some(
+      (other) => other.index !== start.index && resemblance(start, [other]) > 0.5,
+    );
+    return { reel, start, promise: prominence(start.joints, reel) * (stays ? 1 : 0.55) };
+  });
 }

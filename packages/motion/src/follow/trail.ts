@@ -4,7 +4,8 @@ import type { Crop } from '../pose/estimator';
 import { distance } from '../scoring/body/geometry';
 import type { Frame } from '../video/frame';
 import type { Reel, Sighting } from './reel';
-import { cropAround, likeness, presence } from './likeness';
+import { cropAround, cropBetween } from './framing';
+import { seek } from './seek';
 
 /** In frames, at 15 a second. */
 export const STRIDE = 8;
@@ -14,51 +15,9 @@ const WIDEST_STILL_GAP_SEC = 0.68;
 const WIDEST_FILLED_GAP = 4 * STRIDE;
 
 const REMEMBERED = 4;
-const FAINTEST_PRESENCE = 0.25;
-const SAME_PERSON = 0.2;
-const CONVINCING = 0.6;
 
 /** Whether to look at a frame between these two. */
 export type WantsMore = (from: Frame, to: Frame, crop: Crop) => boolean;
-
-/** How like the known sightings this one is, trusting the nearest in time most. */
-function resemblance(sighting: Sighting, known: Sighting[]): number {
-  let sum = 0;
-  let weights = 0;
-  for (const { joints, atSec } of known) {
-    const apartSec = Math.abs(atSec - sighting.atSec);
-    const weight = presence(joints) / (apartSec + 0.1);
-    sum += weight * likeness(joints, sighting.joints, apartSec);
-    weights += weight;
-  }
-  return sum / weights;
-}
-
-function recognise(people: Sighting[], known: Sighting[]): Sighting | undefined {
-  const worth = (person: Sighting) =>
-    resemblance(person, known) ** 2 * presence(person.joints) * person.centre.score ** 0.25;
-  return people
-    .filter((person) => presence(person.joints) > FAINTEST_PRESENCE)
-    .filter((person) => resemblance(person, known) > SAME_PERSON)
-    .sort((a, b) => worth(b) - worth(a))[0];
-}
-
-/** Looks in each crop in turn, until the person is convincingly found. */
-async function seek(reel: Reel, index: number, crops: Crop[], known: Sighting[]) {
-  const people: Sighting[] = [];
-  for (const crop of crops) {
-    people.push(...(await reel.look(index, crop)));
-    const found = recognise(people, known);
-    if (found && resemblance(found, known) > CONVINCING) return found;
-  }
-  return recognise(people, known);
-}
-
-function cropBetween(reel: Reel, before: Sighting, after: Sighting): Crop {
-  const [a, b] = [cropAround(before.joints, reel), cropAround(after.joints, reel)];
-  const halfway = (field: 'x' | 'y' | 'side' | 'tilt') => (a[field] + b[field]) / 2;
-  return { x: halfway('x'), y: halfway('y'), side: halfway('side'), tilt: halfway('tilt') };
-}
 
 async function fillGap(
   reel: Reel,
@@ -67,7 +26,7 @@ async function fillGap(
   [from, to] = [before.index, after.index],
 ): Promise<Sighting[]> {
   if (to - from < 2 || to - from > WIDEST_FILLED_GAP) return [];
-  const crop = cropBetween(reel, before, after);
+  const crop = cropBetween(before.joints, after.joints, reel);
   if (!wantsMore(reel.frame(from), reel.frame(to), crop)) return [];
   const middle = (from + to) >> 1;
   const found = await seek(reel, middle, [crop], [before, after]);
@@ -87,15 +46,16 @@ export async function fillTrail(reel: Reel, trail: Sighting[], wantsMore: WantsM
   return (await Promise.all(stretches)).flat();
 }
 
-/** `recent` is newest first. The older place is tried too, in case a passer-by drew the crop away. */
+/** `recent` is newest first. */
 async function stride(reel: Reel, index: number, recent: [Sighting, ...Sighting[]]) {
   const [last] = recent;
   const crop = cropAround(last.joints, reel);
-  const older = recent
-    .slice(1)
-    .slice(-1)
-    .map(({ joints }) => cropAround(joints, reel));
-  const found = await seek(reel, index, [crop, ...older], recent);
+  // A passer-by may just have drawn the crop away. Once lost, the camera may have swung instead.
+  const secondTry =
+    Math.abs(index - last.index) === 2 * STRIDE
+      ? { ...crop, side: 1.6 * crop.side }
+      : cropAround((recent.at(-1) ?? last).joints, reel);
+  const found = await seek(reel, index, [crop, secondTry], recent);
   if (!found) return undefined;
   const centred = cropAround(found.joints, reel);
   if (distance(centred, crop) < crop.side / 8) return found;

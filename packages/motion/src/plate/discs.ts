@@ -1,4 +1,5 @@
 import { setImmediate } from 'node:timers/promises';
+import { range } from 'd3-array';
 import { clamp } from '../scoring/series';
 // Finding round things in a frame, and following one into the next.
 import type { Point } from '../tracks';
@@ -25,7 +26,8 @@ export interface Disc extends Point {
 
 /** Every disc is looked at with its radius about this many map pixels, whatever its real size. */
 const MAP_RADIUS = 28;
-const SMALLEST_MAP_RADIUS = 18;
+const SMALLEST_MAP_RADIUS = 17;
+const LARGEST_MAP_RADIUS = 40;
 /** Width over height, from square-on to about 40° off. */
 const ASPECTS = [1, 0.92, 0.84, 0.76];
 
@@ -35,12 +37,12 @@ const scaled = ({ x, y }: Point, by: number) => ({ x: x * by, y: y * by });
 export function findDiscs(frame: Frame, near: Point, reachPx: number, smallest: number): Disc[] {
   const step = smallest / SMALLEST_MAP_RADIUS;
   const reach = Math.round(reachPx / step);
-  const edge = reach + 2 * SMALLEST_MAP_RADIUS + 2;
+  const edge = reach + LARGEST_MAP_RADIUS + 2;
   const edges = edgesAround(frame, near, step, { x: edge, y: edge });
-  return Array.from({ length: SMALLEST_MAP_RADIUS + 3 }, (_, larger) =>
+  return range(SMALLEST_MAP_RADIUS, LARGEST_MAP_RADIUS + 1).map((radius) =>
     ASPECTS.map((aspect) => {
-      const radii = scaled({ x: aspect, y: 1 }, SMALLEST_MAP_RADIUS + larger);
-      const rim = rimPattern(radii, 32);
+      const radii = scaled({ x: aspect, y: 1 }, radius);
+      const rim = rimPattern(radii, 3);
       const place = bestPlace({ x: reach, y: reach }, (x, y) => match(edges, rim, x, y));
       return {
         ...placeInFrame(edges, place),
@@ -53,7 +55,7 @@ export function findDiscs(frame: Frame, near: Point, reachPx: number, smallest: 
 }
 
 /** In map pixels from the expected place: enough for a dropped bar hitting the floor. */
-const SEARCH = { x: 7, y: 18 };
+const SEARCH = { x: 6, y: 18 };
 const JUMP_COST = 0.15;
 /** Perspective changes a plate's size only slowly. */
 const GROWTH = 0.3;
@@ -85,9 +87,9 @@ export async function followDisc(start: Disc, frames: Frame[]): Promise<Disc[]> 
   let expected: Point = start;
   let face: Pattern = [];
   for (const frame of frames) {
-    const reach = { x: radii.x + SEARCH.x + 2, y: radii.y + SEARCH.y + 2 };
+    const reach = { x: radii.x + SEARCH.x + 4, y: radii.y + SEARCH.y + 4 };
     const edges = edgesAround(frame, expected, step, reach);
-    const rim = rimPattern(radii, 64);
+    const rim = rimPattern(radii);
     const fit = (x: number, y: number) => match(edges, rim, x, y) + match(edges, face, x, y);
     const { x, y } = bestPlace(
       SEARCH,

@@ -65,7 +65,7 @@ export function match(edges: EdgeMap, pattern: Pattern, x: number, y: number): n
 
 /** Stricter than `match`: an edge 12° off counts half, so a rounded shoulder is not a plate. */
 export function clarityOf(edges: EdgeMap, radii: Point, middle: Point): number {
-  const rim = rimPattern(radii, 96);
+  const rim = rimPattern(radii);
   let sum = 0;
   for (const point of rim) {
     const at = pixelAt(edges, middle.x + point.x, middle.y + point.y);
@@ -76,16 +76,20 @@ export function clarityOf(edges: EdgeMap, radii: Point, middle: Point): number {
   return sum / rim.length;
 }
 
-/** The outline of an upright ellipse with these radii. */
-export function rimPattern(radii: Point, points: number): Pattern {
-  return Array.from({ length: points }, (_, at) => {
-    const angle = (2 * Math.PI * at) / points;
-    const outward = Math.atan2(Math.sin(angle) * radii.x, Math.cos(angle) * radii.y);
+const CIRCLE = Array.from({ length: 96 }, (_, at) => (2 * Math.PI * at) / 96).map((angle) => ({
+  x: Math.cos(angle),
+  y: Math.sin(angle),
+}));
+
+/** The outline of an upright ellipse with these radii. A search thins it out, for speed. */
+export function rimPattern(radii: Point, keepEvery = 1): Pattern {
+  return CIRCLE.filter((_, at) => at % keepEvery === 0).map(({ x, y }) => {
+    const [outX, outY] = [x * radii.y, y * radii.x];
     return {
-      x: Math.round(Math.cos(angle) * radii.x) | 0,
-      y: Math.round(Math.sin(angle) * radii.y) | 0,
-      cos: Math.cos(2 * outward),
-      sin: Math.sin(2 * outward),
+      x: Math.round(x * radii.x) | 0,
+      y: Math.round(y * radii.y) | 0,
+      cos: (outX * outX - outY * outY) / (outX * outX + outY * outY),
+      sin: (2 * outX * outY) / (outX * outX + outY * outY),
     };
   });
 }
@@ -105,14 +109,19 @@ export function facePattern(edges: EdgeMap, middle: Point, radii: Point): Patter
 }
 
 /** The best whole-pixel place within reach of the map's middle. */
-export function bestPlace(reach: Point, worth: (x: number, y: number) => number) {
+export function bestPlace(reach: Point, worth: (x: number, y: number) => number): Point {
   let best = { x: 0, y: 0, worth: -Infinity };
-  for (let y = -reach.y; y <= reach.y; y++) {
-    for (let x = -reach.x; x <= reach.x; x++) {
-      const value = worth(x, y);
-      if (value > best.worth) best = { x, y, worth: value };
+  const scan = (middle: Point, within: Point, stride: number) => {
+    for (let y = middle.y - within.y; y <= middle.y + within.y; y += stride) {
+      for (let x = middle.x - within.x; x <= middle.x + within.x; x += stride) {
+        const value = worth(x, y);
+        if (value > best.worth) best = { x, y, worth: value };
+      }
     }
-  }
+  };
+  // An edge is over two pixels wide, so every other place is enough to come upon it.
+  scan(best, reach, 2);
+  scan(best, { x: 2, y: 2 }, 1);
   return best;
 }
 

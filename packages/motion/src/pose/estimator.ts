@@ -8,7 +8,7 @@ import { type Person, readPeople } from './read-heads';
 export interface Crop extends Point {
   side: number;
   /** How far the crop's top leans to the right, in radians. */
-  tilt: number;
+  tilt?: number;
   /** Show the model its mirror image. The answer is still in the frame's own terms. */
   mirrored?: boolean;
 }
@@ -19,7 +19,7 @@ const INPUT_PIXELS = INPUT_SIDE ** 2;
 const CELL_PIXELS = INPUT_SIDE / GRID_SIDE;
 
 /** The model's pixels, as places in the frame. */
-function gridOf({ x, y, side, tilt, mirrored }: Crop): Grid {
+function gridOf({ x, y, side, tilt = 0, mirrored }: Crop): Grid {
   const step = side / INPUT_SIDE;
   const down = { x: -Math.sin(tilt) * step, y: Math.cos(tilt) * step };
   const across = mirrored ? { x: -down.y, y: down.x } : { x: down.y, y: -down.x };

@@ -1,6 +1,6 @@
 // Turns the model's four heads into people. Places here are in cells of the heads' grid.
 import { JOINTS } from '@midfoot/shared';
-import type { Keypoint } from '../tracks';
+import type { Keypoint, Point } from '../tracks';
 import { GRID_SIDE, type HeadName } from './model';
 
 export type Heads = Record<HeadName, Float32Array>;
@@ -22,19 +22,22 @@ const sigmoid = (logit: number) => 1 / (1 + Math.exp(-logit));
 const columnOf = (cell: number) => cell % GRID_SIDE;
 const rowOf = (cell: number) => Math.floor(cell / GRID_SIDE);
 
-function bestCell(worth: (cell: number) => number): number {
-  let best = 0;
-  let bestWorth = -Infinity;
+/** The cell whose chance, times its weight from 0 to 1, is greatest. */
+function bestCell(logits: Float32Array, weightOf: (cell: number) => number) {
+  let best = { cell: 0, worth: 0 };
+  let logitToBeat = -Infinity;
   for (let cell = 0; cell < CELLS; cell++) {
-    const value = worth(cell);
-    if (value <= bestWorth) continue;
-    best = cell;
-    bestWorth = value;
+    const logit = logits[cell] ?? -Infinity;
+    if (logit <= logitToBeat) continue;
+    const worth = sigmoid(logit) * weightOf(cell);
+    if (worth <= best.worth) continue;
+    best = { cell, worth };
+    logitToBeat = Math.log(worth / (1 - worth));
   }
   return best;
 }
 
-const distanceTo = (cell: number, x: number, y: number) =>
+const distanceTo = (cell: number, { x, y }: Point) =>
   Math.sqrt((columnOf(cell) - x) ** 2 + (rowOf(cell) - y) ** 2);
 
 /** Where a head that holds a y and an x grid per joint points from this cell. */
@@ -43,10 +46,10 @@ const pointFrom = (head: Float32Array, joint: number, cell: number) => ({
   x: columnOf(cell) + (head[(joint * 2 + 1) * CELLS + cell] ?? 0),
 });
 
-function readJoint(heads: Heads, heat: Float32Array, joint: number, centre: number): Keypoint {
-  const heatAt = (cell: number) => heat[joint * CELLS + cell] ?? 0;
+function readJoint(heads: Heads, joint: number, centre: number): Keypoint {
+  const logits = heads.heatmaps.subarray(joint * CELLS, (joint + 1) * CELLS);
   const guess = pointFrom(heads.guesses, joint, centre);
-  const peak = bestCell((cell) => heatAt(cell) / (distanceTo(cell, guess.x, guess.y) + 1.8));
+  const peak = bestCell(logits, (cell) => 1.8 / (distanceTo(cell, guess) + 1.8)).cell;
   // Each cell around the peak points at the joint. Their vote moves smoothly when the peak hops.
   const sum = { x: 0, y: 0, weight: 0 };
   let score = 0;
@@ -54,12 +57,13 @@ function readJoint(heads: Heads, heat: Float32Array, joint: number, centre: numb
     for (let across = -2; across <= 2; across++) {
       const cell = peak + down * GRID_SIDE + across;
       if (cell < 0 || cell >= CELLS || rowOf(cell) !== rowOf(peak) + down) continue;
-      const weight = heatAt(cell) ** 2 + Number.EPSILON;
+      const heat = sigmoid(logits[cell] ?? -Infinity);
+      const weight = heat ** 2 + Number.EPSILON;
       const { x, y } = pointFrom(heads.offsets, joint, cell);
       sum.x += x * weight;
       sum.y += y * weight;
       sum.weight += weight;
-      score = Math.max(score, heatAt(cell));
+      score = Math.max(score, heat);
     }
   }
   return { x: sum.x / sum.weight, y: sum.y / sum.weight, score };
@@ -67,17 +71,16 @@ function readJoint(heads: Heads, heat: Float32Array, joint: number, centre: numb
 
 /** Surest first. There is always one, however unlikely. */
 export function readPeople(heads: Heads): Person[] {
-  const heat = heads.heatmaps.map(sigmoid);
-  let unclaimed = heads.centres.map(sigmoid);
   const people: Person[] = [];
   while (people.length < MOST_PEOPLE) {
-    const cell = bestCell((at) => unclaimed[at] ?? 0);
-    const centre = { x: columnOf(cell), y: rowOf(cell), score: unclaimed[cell] ?? 0 };
-    if (people.length > 0 && centre.score < FAINTEST_CENTRE) break;
-    people.push({ centre, joints: JOINTS.map((_, joint) => readJoint(heads, heat, joint, cell)) });
-    unclaimed = unclaimed.map((score, at) =>
-      distanceTo(at, centre.x, centre.y) > CENTRE_GAP ? score : 0,
+    const { cell, worth } = bestCell(heads.centres, (at) =>
+      people.some(({ centre }) => distanceTo(at, centre) <= CENTRE_GAP) ? 0 : 1,
     );
+    if (people.length > 0 && worth < FAINTEST_CENTRE) break;
+    people.push({
+      centre: { x: columnOf(cell), y: rowOf(cell), score: worth },
+      joints: JOINTS.map((_, joint) => readJoint(heads, joint, cell)),
+    });
   }
   return people;
 }

@@ -1,5 +1,6 @@
 import type { Readable } from 'node:stream';
 import { VIDEO_LIMITS } from '@midfoot/shared';
+import { pairs } from 'd3-array';
 import { blameVideo, inputArgs, runTool } from './ffmpeg';
 import type { Frame } from './frame';
 import { pictureFilters, sizeWithin } from './picture-filters';
@@ -12,6 +13,7 @@ const MOST_PIXELS = 768 * 432;
 /** All frames stay in memory, at 1.5 bytes a pixel, so those of a long clip are a little smaller. */
 const MOST_PIXELS_IN_ALL = 200e6;
 const MOST_FRAMES = (VIDEO_LIMITS.maxSec + 1) * FRAME_RATE;
+const LONGEST_GAP_SEC = 0.5;
 const DECODE_CAP_SEC = 120;
 
 /** Decoding work whose result would be thrown away. */
@@ -66,13 +68,18 @@ export async function decodeFrames(
       ...['-fps_mode', 'passthrough', '-frames:v', String(MOST_FRAMES), '-f', 'rawvideo', 'pipe:1'],
     ],
     {
+      urgency: 'score',
       capSec: DECODE_CAP_SEC,
       signal,
       read: (stdout) => readPictures(stdout, size.width * size.height * 1.5),
     },
   ).catch(blameVideo);
   const times = [...log.matchAll(/pts_time:(\S+)/g)].map(([, time]) => Number(time));
-  // ffmpeg skips what it cannot decode, and a score for part of a set would mislead.
-  if ((times.at(-1) ?? 0) < video.durationSec / 2) throw damagedVideo();
+  // ffmpeg complains and skips what it cannot decode, and a score for part of a set would mislead.
+  // A gap without a complaint is only a screen recording in which nothing changed.
+  const hasGap = pairs([0, ...times, video.durationSec]).some(
+    ([from, to]) => to - from > LONGEST_GAP_SEC,
+  );
+  if (pictures.length === 0 || (hasGap && /^(?!frame:|kept=)./m.test(log))) throw damagedVideo();
   return pictures.map((planes, at) => ({ ...size, planes, atSec: times[at] ?? 0 }));
 }

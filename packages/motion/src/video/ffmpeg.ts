@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { resolve } from 'node:path';
 import type { Readable } from 'node:stream';
 import { text } from 'node:stream/consumers';
-import { lowerPriority } from '../priority';
+import { lowerPriority, type Urgency } from '../priority';
 import { damagedVideo, VideoError } from './video-error';
 
 /** Opens that one file as mp4 or mov, whatever its name or its bytes ask for. */
@@ -21,6 +21,7 @@ export function blameVideo(error: unknown): never {
 }
 
 interface RunOptions<Output> {
+  urgency: Urgency;
   capSec: number;
   signal: AbortSignal | undefined;
   read: (stdout: Readable) => Promise<Output>;
@@ -29,12 +30,11 @@ interface RunOptions<Output> {
 export async function runTool<Output>(
   tool: 'ffmpeg' | 'ffprobe',
   args: string[],
-  { capSec, signal, read }: RunOptions<Output>,
+  { urgency, capSec, signal, read }: RunOptions<Output>,
 ): Promise<{ output: Output; log: string }> {
   signal?.throwIfAborted();
   const child = spawn(tool, ['-loglevel', 'error', ...args], { stdio: ['ignore', 'pipe', 'pipe'] });
-  // A probe is brief, and a request waits on it.
-  if (tool === 'ffmpeg') lowerPriority(child);
+  lowerPriority(child, urgency);
   const stop = () => child.kill('SIGKILL');
   const cap = setTimeout(stop, capSec * 1000);
   signal?.addEventListener('abort', stop);

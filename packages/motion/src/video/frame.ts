@@ -1,6 +1,6 @@
 import type { Point } from '../tracks';
 
-/** One upright picture, as BT.709 4:2:0: a brightness plane, then two half-size colour planes. */
+/** One upright picture, as 4:2:0: a brightness plane, then two half-size colour planes. */
 export interface Frame {
   atSec: number;
   width: number;
@@ -29,8 +29,8 @@ export function planesOf({ width, height, planes }: Frame): [luma: Plane, blue: 
 
 /** The value between pixels, whose centres lie at halves. Past an edge it is the edge's value. */
 export function sample({ width, height, values }: Plane, x: number, y: number): number {
-  const across = Math.min(Math.max(x - 0.5, 0), width - 1.001);
-  const down = Math.min(Math.max(y - 0.5, 0), height - 1.001);
+  const across = x < 0.5 ? 0 : x < width - 0.5 ? x - 0.5 : width - 1.001;
+  const down = y < 0.5 ? 0 : y < height - 0.5 ? y - 0.5 : height - 1.001;
   const column = across | 0;
   const row = down | 0;
   const right = across - column;
@@ -79,12 +79,16 @@ export function toRgb(frame: Frame, grid = everyPixel(frame)): Uint8ClampedArray
       const x = start.x + column * across.x;
       const y = start.y + column * across.y;
       if (x < 0 || x > frame.width || y < 0 || y > frame.height) continue;
-      const taps =
-        sample(luma, x - spread, y - spread) +
-        sample(luma, x + spread, y - spread) +
-        sample(luma, x - spread, y + spread) +
-        sample(luma, x + spread, y + spread);
-      const grey = (taps / 4 - 16) * 1.1644;
+      const brightness =
+        spread < 0.1
+          ? sample(luma, x, y)
+          : (sample(luma, x - spread, y - spread) +
+              sample(luma, x + spread, y - spread) +
+              sample(luma, x - spread, y + spread) +
+              sample(luma, x + spread, y + spread)) /
+            4;
+      // BT.709, in video's 16 to 235 range.
+      const grey = (brightness - 16) * 1.1644;
       const blue = sample(blues, x / 2, y / 2) - 128;
       const red = sample(reds, x / 2, y / 2) - 128;
       const at = (row * columns + column) * 3;

@@ -16,10 +16,10 @@ export function sizeWithin({ width, height }: Size, mostPixels: number): Size {
 const WHITE_NITS = 203;
 const PEAK_NITS = 1000;
 
-/** ffmpeg filters that make any video 8-bit BT.709 at this size. ffmpeg itself turns it upright. */
+/** ffmpeg filters that make any video 8-bit SDR at this size. ffmpeg itself turns it upright. */
 export function pictureFilters({ hdr }: VideoInfo, { width, height }: Size): string[] {
   const scale = `scale=${width}:${height}:flags=bilinear:out_range=tv`;
-  if (!hdr) return [`${scale}:out_color_matrix=bt709`, 'format=yuv420p'];
+  if (!hdr) return [scale, 'format=yuv420p'];
   const curve = hdr === 'hlg' ? 'arib-std-b67' : 'smpte2084';
   return [
     scale,

@@ -29,7 +29,6 @@ export async function makePlaybackCopy(
     ...pictureFilters(video, sizeWithin(video, MOST_PIXELS)),
     'setsar=1',
     'sidedata=mode=delete',
-    'setparams=range=tv:colorspace=bt709:color_primaries=bt709:color_trc=bt709',
   ];
   try {
     await runTool(
@@ -42,7 +41,7 @@ export async function makePlaybackCopy(
         ...['-t', `${video.durationSec + 1}`, '-movflags', '+faststart'],
         ...['-f', 'mp4', '-y', `file:${resolve(outFile)}`],
       ],
-      { capSec: COPY_CAP_SEC, signal, read: text },
+      { urgency: 'background', capSec: COPY_CAP_SEC, signal, read: text },
     );
   } catch (error) {
     await rm(outFile, { force: true });

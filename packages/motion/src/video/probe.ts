@@ -87,7 +87,7 @@ export async function probeVideo(file: string, signal?: AbortSignal): Promise<Vi
     'ffprobe',
     // The capital V leaves out cover pictures.
     [...inputArgs(file), '-select_streams', 'V:0', '-show_streams', '-of', 'json'],
-    { capSec: PROBE_CAP_SEC, signal, read: text },
+    { urgency: 'request', capSec: PROBE_CAP_SEC, signal, read: text },
   ).catch(blameVideo);
   const [stream] = reportSchema.parse(JSON.parse(output)).streams;
   if (!stream) throw new VideoError('video_no_picture', 'This file has no video in it.');

@@ -1,0 +1,94 @@
+// Finding someone again in another frame.
+import type { Crop } from '../pose/estimator';
+import { distance } from '../scoring/body/geometry';
+import { clamp } from '../scoring/series';
+import { otherFraming } from './framing';
+import { along, bodySize, leftTheSpot, likeness, presence } from './likeness';
+import { outfitChange } from './outfit';
+import type { Reel, Sighting } from './reel';
+
+const FAINTEST_PRESENCE = 0.25;
+const PLAIN_PRESENCE = 0.6;
+/** Under this a second opinion is worth its cost. The model is overconfident on a bench. */
+const SURE_PRESENCE = { bench: 0.85, standing: 0.68 };
+const SAME_PERSON = 0.2;
+const CONVINCING = 0.55;
+
+/** A plate changes a lifter's colours and a pan moves them. Both at once is someone else. */
+const strangeness = (a: Sighting, b: Sighting) =>
+  leftTheSpot(a.joints, b.joints) * clamp((outfitChange(a.outfit, b.outfit) - 0.3) / 0.3, 0, 1);
+
+/** How like the known sightings this one is, trusting the nearest in time most. */
+export function resemblance(sighting: Sighting, known: Sighting[]): number {
+  let sum = 0;
+  let weights = 0;
+  for (const other of known) {
+    const apartSec = Math.abs(other.atSec - sighting.atSec);
+    const weight = presence(other.joints) / (apartSec + 0.3);
+    sum +=
+      weight *
+      likeness(other.joints, sighting.joints, apartSec) *
+      (1 - strangeness(other, sighting));
+    weights += weight;
+  }
+  return sum / weights;
+}
+
+function recognise(people: Sighting[], known: Sighting[]): Sighting | undefined {
+  const worth = (person: Sighting) =>
+    resemblance(person, known) ** 2 * presence(person.joints) * person.centre.score ** 0.25;
+  return people
+    .filter((person) => presence(person.joints) > FAINTEST_PRESENCE)
+    .filter((person) => resemblance(person, known) > SAME_PERSON)
+    .sort((a, b) => worth(b) - worth(a))[0];
+}
+
+/** Where two opinions of a joint agree they are averaged. Otherwise the surer one stands. */
+function combine(first: Sighting, second: Sighting): Sighting {
+  const near = bodySize(first.joints) / 4;
+  const joints = first.joints.map((a, at) => {
+    const b = second.joints[at] ?? a;
+    const surer = b.score > a.score ? b : a;
+    if (distance(a, b) > near) return surer;
+    return { ...surer, ...along(a, b, b.score ** 2 / (a.score ** 2 + b.score ** 2)) };
+  });
+  return { ...first, joints };
+}
+
+async function lookFor(reel: Reel, index: number, crop: Crop, known: Sighting[]) {
+  const people = await reel.look(index, crop);
+  const [surest] = people;
+  const distracted =
+    surest && presence(surest.joints) > PLAIN_PRESENCE && resemblance(surest, known) <= SAME_PERSON;
+  return recognise(
+    distracted ? [...people, ...(await reel.look(index, crop, surest))] : people,
+    known,
+  );
+}
+
+/** Looks in each crop in turn until the person is convincingly found, and again if they are unclear. */
+export async function seek(
+  reel: Reel,
+  index: number,
+  crops: [Crop, ...Crop[]],
+  known: [Sighting, ...Sighting[]],
+): Promise<Sighting | undefined> {
+  const convincing = (person: Sighting) => resemblance(person, known) > CONVINCING;
+  const better = (...people: (Sighting | undefined)[]) =>
+    recognise(
+      people.filter((person) => person !== undefined),
+      known,
+    );
+  let found: Sighting | undefined;
+  for (const crop of crops) {
+    found = better(found, await lookFor(reel, index, crop, known));
+    if (found && convincing(found)) break;
+  }
+  const sure = SURE_PRESENCE[reel.liftType === 'bench' ? 'bench' : 'standing'];
+  if (found && presence(found.joints) >= sure) return found;
+
+  const second = await lookFor(reel, index, otherFraming(crops[0], known[0].joints, reel), known);
+  return found && second && likeness(found.joints, second.joints, 0) > CONVINCING
+    ? combine(found, second)
+    : better(found, second);
+}
