@@ -116,7 +116,7 @@ function ohp({ height, lifting, style, fault }: Moment): Posture {
     thigh: style === 'seated' ? 86 : dip,
     trunk: -(4 + 30 * fault('leanBack')) * swell(height, -0.2, 1.1),
     wrist: [ahead, mix(0.04, Math.sqrt(ARM ** 2 - 0.01 - finish ** 2), up), 0.1],
-    elbowToward: [0.6, -1, 0.25 + up],
+    elbowToward: [0.8, -1, 0.25 + 0.4 * up],
     lag: lifting ? 0.16 * fault('uneven') * swell(height) : 0,
     ...(style === 'seated' && { support: 'seat', halfStance: 0.24, halfKnees: 0.22 }),
   };

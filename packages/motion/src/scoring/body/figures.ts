@@ -1,7 +1,7 @@
 // Figures read from one pose. Centimetres are scaled to the lifter, so that a limit means the same
 // for any height and any distance from the phone.
 import type { Point } from '../../tracks';
-import { isSeen, median } from '../series';
+import { isSeen, median, most } from '../series';
 import { angleAt, distance, tilt } from './geometry';
 import { jointOf, SIDES, type Part, type Pose, type Side } from './pose';
 
@@ -68,7 +68,19 @@ const jointAngle =
 
 export const kneeAngle = jointAngle('hip', 'knee', 'ankle');
 export const hipAngle = jointAngle('shoulder', 'hip', 'knee');
-export const elbowAngle = jointAngle('shoulder', 'elbow', 'wrist');
+
+/** Of the straighter side: a misplaced joint can bend a straight limb, but seldom straightens one. */
+const straighterAngle =
+  (from: Part, corner: Part, to: Part): Figure =>
+  (pose) =>
+    most(
+      SIDES.map((side) =>
+        angleAt(jointOf(pose, side, from), jointOf(pose, side, corner), jointOf(pose, side, to)),
+      ),
+    );
+
+export const straighterKnee = straighterAngle('hip', 'knee', 'ankle');
+export const straighterElbow = straighterAngle('shoulder', 'elbow', 'wrist');
 
 /** Degrees from upright, positive to the right of the picture. */
 export const tiltOf = (pose: Pose, base: Part, top: Part) =>

@@ -1,11 +1,11 @@
-import { cmAbove, cmApart, cmRightOf, elbowAngle, tiltOf, type Figure } from '../body/figures';
+import { cmAbove, cmApart, cmRightOf, straighterElbow, tiltOf, type Figure } from '../body/figures';
 import { sinDegrees } from '../body/geometry';
 import { jointOf } from '../body/pose';
 import { beyond, firstSeen, highest, lowest, typical, type Reader } from './reading';
 
-export const elbowAngleAtTop: Reader = ({ finish }) => highest(finish, elbowAngle);
-export const elbowAngleAtBottom: Reader = ({ bottom }) => highest(bottom, elbowAngle);
-export const elbowAngleInPull: Reader = ({ wayUp }) => typical(wayUp, elbowAngle);
+export const elbowAngleAtTop: Reader = ({ finish }) => highest(finish, straighterElbow);
+export const elbowAngleAtBottom: Reader = ({ bottom }) => highest(bottom, straighterElbow);
+export const elbowAngleInPull: Reader = ({ wayUp }) => typical(wayUp, straighterElbow);
 
 export const elbowHeightAtBottom: Reader = ({ bottom, top }) => {
   // A lowered plate covers the shoulder, which is then placed by where it was at the top.

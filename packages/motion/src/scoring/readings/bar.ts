@@ -1,6 +1,6 @@
-import { above, cmRightOf, placeOf, usual, type Figure } from '../body/figures';
+import { above, cmRightOf, placeOf, type Figure } from '../body/figures';
 import type { Part, Pose } from '../body/pose';
-import { secondsOf, timesOf, type Rep } from '../reps/rep';
+import { rangeOf, secondsOf, timesOf, type Rep } from '../reps/rep';
 import { travelOf } from '../reps/strokes';
 import type { SeenSet } from '../seen-set';
 import { median, most, orElse, quantile, STEPS_PER_SEC } from '../series';
@@ -8,7 +8,7 @@ import { beyond, firstSeen, highest, typical, UNSEEN, type Reader } from './read
 
 /** How far the plate moves forward between two phases, less any drift of the camera. */
 function plateDrift(home: Pose[], away: Pose[], { forward, platePxPerCm }: SeenSet) {
-  const feet = (poses: Pose[]) => usual(poses, (pose) => placeOf(pose, 'ankle').x);
+  const feet = (poses: Pose[]) => typical(poses, (pose) => placeOf(pose, 'ankle').x).value;
   const panned = orElse(feet(away) - feet(home), 0);
   const start = typical(home, ({ plate }) => plate.x).value + panned;
   return beyond(highest(away, ({ plate }) => (forward * (plate.x - start)) / platePxPerCm));
@@ -19,8 +19,8 @@ function jointDrift(part: Part, home: Pose[], away: Pose[], { forward }: SeenSet
   return beyond(highest(away, ahead), typical(home, ahead).value);
 }
 
-/** As the trunk tips, the shoulder joints swing this far ahead of a bar that stays put. */
-const SHOULDER_LEAD_CM = 12;
+/** With no bar to keep over the feet, the shoulders rightly go this much further forward. */
+const SHOULDER_LEAD_CM = 9;
 
 export const squatBarDrift: Reader = ({ top, wayUpFrom }, set) =>
   firstSeen(
@@ -64,14 +64,13 @@ export const loweringTime: Reader = ({ lowering, lifting }) =>
 export const rangeShortfall: Reader = (rep, { reps }) => {
   if (reps.length < 2) return UNSEEN;
   const reach = ({ startsAtTop, lifting }: Rep) => (startsAtTop ? -lifting.from : lifting.to);
-  const range = ({ lifting, lowering }: Rep) =>
-    Math.max(travelOf(lifting), lowering ? travelOf(lowering) : 0);
+
   // A drifting camera moves the turning point, and a fidget changes the range. A short rep does both.
   const shortfall = Math.min(
-    ...[reach, range].map((figure) => quantile(reps.map(figure), 0.75) - figure(rep)),
+    ...[reach, rangeOf].map((figure) => quantile(reps.map(figure), 0.75) - figure(rep)),
   );
   return beyond({
-    value: (100 * shortfall) / median(reps.map(range)),
+    value: (100 * shortfall) / median(reps.map(rangeOf)),
     atSec: timesOf(rep).turnSec,
   });
 };

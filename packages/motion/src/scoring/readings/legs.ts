@@ -5,6 +5,7 @@ import {
   eitherSide,
   hipAngle,
   kneeAngle,
+  straighterKnee,
   tiltOf,
   type Figure,
 } from '../body/figures';
@@ -23,7 +24,7 @@ export const thighAngleAtBottom: Reader = ({ bottom }, { view, boneCm }) =>
 const HEIGHT_NOISE = 0.04;
 
 export const kneeAngleAtTop: Reader = ({ finish }, { view, boneCm }) => {
-  if (view === 'side' || view === 'oblique') return highest(finish, kneeAngle);
+  if (view === 'side' || view === 'oblique') return highest(finish, straighterKnee);
   // Square on, a bent knee looks straight, but it leaves the hips low.
   const leg = boneCm.thigh + boneCm.shank;
   return highest(

@@ -2,8 +2,9 @@ import type { LiftType } from '@midfoot/shared';
 import { greatest } from 'd3-array';
 import type { Pose } from '../body/pose';
 import { withoutEmptyHanded } from './empty-handed';
-import { handsHang, OTHER_PATTERNS, PATTERNS } from './patterns';
+import { OTHER_PATTERNS, PATTERNS } from './patterns';
 import { phasesOf, type Rep } from './rep';
+import { handsHang, isClear } from './signs';
 import { totalTravel, workingSet } from './working-set';
 
 /** With no known shape to go by, only a move that also comes back counts. */
@@ -20,7 +21,10 @@ function repsOfAnything(poses: Pose[]): Rep[] {
 
 /** Among squats with the hands up, one with hanging hands is a stoop to pick something up. */
 function withoutStoops(reps: Rep[], poses: Pose[]): Rep[] {
-  const squats = reps.filter((rep) => !handsHang(phasesOf(rep, poses).wayUpFrom(0, 0.5)));
+  const squats = reps.filter((rep) => {
+    const low = phasesOf(rep, poses).wayUpFrom(0, 0.5);
+    return !(isClear(low, 'wrist') && handsHang(low));
+  });
   return squats.length >= reps.length / 2 ? squats : reps;
 }
 

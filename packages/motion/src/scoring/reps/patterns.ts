@@ -3,19 +3,30 @@
 import type { LiftType } from '@midfoot/shared';
 import {
   above,
-  cmAboveOn,
-  cmAcross,
   elbowRise,
   handRise,
-  placeOf,
   thighRise,
   trunkRise,
   usual,
   type Figure,
 } from '../body/figures';
-import { SIDES, type Part, type Pose } from '../body/pose';
+import type { Part } from '../body/pose';
 import { least, most } from '../series';
-import { type Phases } from './rep';
+import type { Phases } from './rep';
+import {
+  carriesWeight,
+  gain,
+  handsHang,
+  higherHand,
+  isClear,
+  isSplit,
+  isWave,
+  oneArmHangs,
+  perSide,
+  riseInPicture,
+  stands,
+  whileShouldered,
+} from './signs';
 
 export type NamedLift = Exclude<LiftType, 'other'>;
 
@@ -38,26 +49,6 @@ interface LiftPattern extends Pattern {
 }
 
 const forearmRise = above('wrist', 'elbow');
-
-export const gain = ({ top, bottom }: Phases, figure: Figure) =>
-  usual(top, figure) - usual(bottom, figure);
-
-export const riseInPicture = (rep: Phases, part: Part) =>
-  gain(rep, (pose) => -placeOf(pose, part).y) / usual(rep.top, (pose) => pose.pxPerCm);
-
-export const perSide = (poses: Pose[], upper: Part, lower: Part) =>
-  SIDES.map((side) => usual(poses, (pose) => cmAboveOn(side, pose, upper, lower)));
-
-export const handsHang = (poses: Pose[]) =>
-  usual(poses, handRise) < -38 && usual(poses, above('wrist', 'knee')) < 15;
-
-const stands = (poses: Pose[]) => usual(poses, thighRise) > 22 && !(usual(poses, trunkRise) < 22);
-
-/** One knee far below the other is a lunge. */
-const isSplit = ({ bottom }: Phases) => {
-  const thighs = perSide(bottom, 'hip', 'knee');
-  return most(thighs) - least(thighs) > 20 && usual(bottom, (pose) => cmAcross(pose, 'ankle')) > 45;
-};
 
 const squat: LiftPattern = {
   heights: [thighRise, above('hip', 'ankle')],
@@ -82,8 +73,8 @@ const deadlift: LiftPattern = {
   usualTravel: 58,
   startsAtTop: false,
   couldBe: (rep) =>
-    stands(rep.top) &&
-    gain(rep, above('shoulder', 'knee')) > 14 &&
+    usual(rep.top, thighRise) > 22 &&
+    gain({ ...rep, top: rep.wayUpFrom(0.5, 1) }, above('shoulder', 'knee')) > 11 &&
     usual(rep.wayUpFrom(0, 0.5), thighRise) > -5 &&
     !(usual(rep.wayUpFrom(0, 0.7), handRise) > -28) &&
     !(usual(rep.bottom, above('wrist', 'knee')) > 22),
@@ -103,27 +94,11 @@ const bench: LiftPattern = {
   couldBe: ({ top }) =>
     !(usual(top, handRise) < 15) &&
     usual(top, elbowRise) > -5 &&
-    !(usual(top, trunkRise) > 44) &&
-    !(usual(top, trunkRise) > 34 && usual(top, thighRise) > 32),
-  isPlainly: ({ top }) => usual(top, trunkRise) < 30 && usual(top, handRise) > 30,
+    // From a high phone a lying trunk looks upright, so only standing rules a bench press out.
+    !(usual(top, trunkRise) > 42 && usual(top, thighRise) > 34),
+  isPlainly: ({ top }) =>
+    isClear(top, 'hip') && usual(top, trunkRise) < 30 && usual(top, handRise) > 30,
 };
-
-const higherHand: Figure = (pose) => most(perSide([pose], 'wrist', 'shoulder'));
-
-/** Hands well below the shoulders are fetching the weight or putting it down. */
-const whileShouldered =
-  (figure: Figure): Figure =>
-  (pose) =>
-    higherHand(pose) < -22 ? NaN : figure(pose);
-
-/** An arm that is merely raised swings out level. Under a weight the forearm stays upright. */
-const carriesWeight = (poses: Pose[]) => !(most(perSide(poses, 'wrist', 'elbow')) < 10);
-
-const oneArmHangs = ({ top }: Phases) => least(perSide(top, 'wrist', 'shoulder')) < -20;
-
-/** A one-armed press sets off from rest at the shoulder. A wave sweeps through it, or stays up. */
-const isWave = (rep: Phases) =>
-  oneArmHangs(rep) && (gain(rep, elbowRise) < 17 || usual(rep.bottom, higherHand) < -16);
 
 const ohp: LiftPattern = {
   // The hands often leave the top of the picture, so the elbows count double.
@@ -132,8 +107,8 @@ const ohp: LiftPattern = {
   usualTravel: 46,
   startsAtTop: false,
   couldBe: (rep) =>
-    !(usual(rep.top, trunkRise) < 25) &&
-    most(perSide(rep.top, 'elbow', 'shoulder')) > 5 &&
+    !(isClear(rep.top, 'hip') && usual(rep.top, trunkRise) < 20) &&
+    most(perSide(rep.top, 'elbow', 'shoulder')) > 0 &&
     gain(rep, elbowRise) > 10 &&
     carriesWeight(rep.wayUpFrom(0.1, 0.5)) &&
     !isWave(rep),
@@ -144,7 +119,8 @@ const ohp: LiftPattern = {
 };
 
 const row: LiftPattern = {
-  heights: [handRise, elbowRise],
+  // A plate covers the hands, so the elbows count double.
+  heights: [handRise, elbowRise, elbowRise],
   leastTravel: 8,
   usualTravel: 26,
   startsAtTop: false,

@@ -30,6 +30,10 @@ export interface Phases {
 
 export const secondsOf = ({ start, end }: Stroke) => (end - start) / STEPS_PER_SEC;
 
+/** The longer of a rep's two strokes. */
+export const rangeOf = ({ lifting, lowering }: Rep) =>
+  Math.max(travelOf(lifting), lowering ? travelOf(lowering) : 0);
+
 export const posesBetween = (poses: readonly Pose[], startSec: number, endSec: number) =>
   poses.slice(Math.max(0, stepsIn(startSec)), stepsIn(endSec) + 1);
 

@@ -5,7 +5,7 @@ import type { Pose } from '../body/pose';
 import { quantile, stepsIn } from '../series';
 import { isOnTheSpot } from './on-the-spot';
 import type { Pattern } from './patterns';
-import { phasesOf, timesOf, type Rep } from './rep';
+import { phasesOf, rangeOf, timesOf, type Rep } from './rep';
 import { strokesIn, travelOf } from './strokes';
 import { weightHeights } from './weight-height';
 
@@ -14,14 +14,30 @@ import { weightHeights } from './weight-height';
 const WOBBLE = 0.38;
 /** A rise smaller than this is the unrack or the re-rack, unless it keeps the set's rhythm. */
 const RACKING = 0.55;
-const SHORTEST_REP = 0.25;
+const ALIKE = 0.25;
 
+const SHORTEST_REP_CM = 14;
 const IN_RHYTHM_SEC = 1.5;
 const SAME_POSITION_CM = 15;
 
 export const totalTravel = (reps: Rep[]) => sum(reps, ({ lifting }) => travelOf(lifting));
 
+const lengthSec = (rep: Rep) => timesOf(rep).endSec - timesOf(rep).startSec;
 const restSec = (rep: Rep, next: Rep) => timesOf(next).startSec - timesOf(rep).endSec;
+
+const follows = (rep: Rep, next: Rep) =>
+  restSec(rep, next) > -0.2 && restSec(rep, next) < IN_RHYTHM_SEC;
+
+const returnsHome = ({ lifting, lowering }: Rep) =>
+  lowering !== null && travelOf(lifting) > 0.6 * travelOf(lowering);
+
+/** A rise that mirrors the rep next to it is a rep too, even if a glitch spoils its posture. */
+const isTwin = (rep: Rep, rise: Rep) =>
+  (follows(rep, rise) || follows(rise, rep)) &&
+  lengthSec(rise) < 1.5 * lengthSec(rep) &&
+  (['from', 'to'] as const).every(
+    (end) => Math.abs(rep.lifting[end] - rise.lifting[end]) < ALIKE * travelOf(rep.lifting),
+  );
 
 function risesIn(heights: number[], leastTravel: number, startsAtTop: boolean): Rep[] {
   return strokesIn(heights, leastTravel).flatMap((lifting, index, strokes) => {
@@ -62,24 +78,28 @@ export function workingSet(poses: Pose[], pattern: Pattern, startsAtTop: boolean
       .filter((rep, index, reps) => startsAsARep(rep, reps[index + 1], poses));
 
   const all = risesOver(pattern.leastTravel);
-  // A small move is a rep only if it is repeated.
-  if (totalTravel(all) < 1.6 * pattern.leastTravel) return [];
+  if (all.length === 0) return [];
 
-  const travels = all.map(({ lifting }) => travelOf(lifting));
-  const fullTravel = Math.min(pattern.usualTravel, quantile(travels, 0.8));
-  const reaches = (share: number) => (rep: Rep) => travelOf(rep.lifting) >= share * fullTravel;
-  const reps = risesOver(Math.max(pattern.leastTravel, WOBBLE * fullTravel)).filter(
-    reaches(RACKING),
+  const fullTravel = Math.min(pattern.usualTravel, quantile(all.map(rangeOf), 0.8));
+  const steadyTravel = Math.max(pattern.leastTravel, WOBBLE * fullTravel);
+  const reps = risesOver(steadyTravel).filter(
+    ({ lifting }) => travelOf(lifting) >= RACKING * fullTravel,
   );
-  for (const short of all.filter(reaches(SHORTEST_REP))) {
-    const { turnSec } = timesOf(short);
-    const isApart = reps
+  const counted = [...reps];
+  for (const rise of [...risesIn(heights, steadyTravel, startsAtTop), ...all]) {
+    const { turnSec } = timesOf(rise);
+    const isCounted = counted
       .map(timesOf)
-      .every(({ startSec, endSec }) => turnSec < startSec || turnSec > endSec);
-    const followsOn = reps.some(
-      (rep) => restSec(rep, short) > -0.2 && restSec(rep, short) < IN_RHYTHM_SEC,
-    );
-    if (short.lowering && isApart && followsOn) reps.push(short);
+      .some(({ startSec, endSec }) => turnSec >= startSec && turnSec <= endSec);
+    if (isCounted || !returnsHome(rise)) continue;
+    const isShortRep =
+      all.includes(rise) &&
+      travelOf(rise.lifting) >= SHORTEST_REP_CM &&
+      counted.some((rep) => follows(rep, rise));
+    if (isShortRep || (reps.some((rep) => isTwin(rep, rise)) && isOnTheSpot(rise, poses)))
+      counted.push(rise);
   }
-  return sort(reps, ({ lifting }) => lifting.start);
+  // A small move is a rep only if it is repeated.
+  if (totalTravel(counted) < 1.6 * pattern.leastTravel) return [];
+  return sort(counted, ({ lifting }) => lifting.start);
 }

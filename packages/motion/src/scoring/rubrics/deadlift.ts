@@ -54,7 +54,7 @@ export const deadlift: Rubric = {
       figure: 'Bar ahead of where it finishes',
       unit: 'cm',
       read: pullBarDrift,
-      limit: 11,
+      limit: 12,
       major: 23,
       weight: 32,
       good: 'The bar stayed close to your legs.',
