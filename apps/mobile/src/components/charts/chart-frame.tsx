@@ -34,7 +34,7 @@ export function ChartFrame({
       role="img"
       aria-label={summary}
       onLayout={onLayout}
-      onStartShouldSetResponder={() => true}
+      onStartShouldSetResponder={() => width > 0}
       onResponderGrant={follow}
       onResponderMove={follow}
     >

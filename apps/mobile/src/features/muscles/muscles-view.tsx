@@ -56,7 +56,7 @@ function summarise(week: readonly MuscleWeek[]): string {
     const groups = week.filter((muscle) => muscle.status === status).map(({ group }) => group);
     return groups.length ? `${capitalize(status)}: ${listOf(groups)}.` : [];
   });
-  return sentences.join(' ') || 'Nothing is neglected or overworked.';
+  return sentences.join('\n') || 'Nothing is neglected or overworked.';
 }
 
 export function MusclesView() {
