@@ -15,6 +15,12 @@ export interface PoseFrame {
   atSec: number;
   /** In the order of `JOINTS`, unsmoothed. */
   joints: Keypoint[];
+  /**
+   * How far the middle of the back's outline stands out from a straight line, as a share of the
+   * trunk's length; an arch is negative. Only in a deadlift's pull, from the side, while the lifter
+   * is bent over and the outline is clear.
+   */
+  backBow?: number;
 }
 
 export interface PlateTrack {

@@ -25,9 +25,7 @@ export async function measureClip(
 ): Promise<MeasuredClip> {
   const video = await probeVideo(file, signal);
   const frames = await decodeFrames(file, video, signal);
-  const tracks = await trackLift(
-    new Reel(frames, video.durationSec, liftType, findPeople, signal),
-  );
+  const tracks = await trackLift(new Reel(frames, video.durationSec, liftType, findPeople, signal));
   const measurement = scoreTracks(tracks, liftType);
   return {
     measurement,

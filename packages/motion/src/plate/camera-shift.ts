@@ -1,6 +1,6 @@
 import type { Point } from '../tracks';
 import type { Frame } from '../video/frame';
-import { bestPlace, edgesAround, facePattern, match, placeInFrame } from './edges';
+import { bestPlace, edgesAround, facePattern, match, placeInFrame } from '../video/edges';
 
 const MAP_SIDE = 200;
 const SEARCH = { x: 16, y: 16 };

@@ -14,7 +14,7 @@ import {
   type Pattern,
   placeInFrame,
   rimPattern,
-} from './edges';
+} from '../video/edges';
 
 /** An upright ellipse, which is how a plate looks from beside it. */
 export interface Disc extends Point {
@@ -33,6 +33,24 @@ const ASPECTS = [1, 0.92, 0.84, 0.76];
 
 const scaled = ({ x, y }: Point, by: number) => ({ x: x * by, y: y * by });
 
+const CIRCLE = Array.from({ length: 96 }, (_, at) => (2 * Math.PI * at) / 96).map((angle) => ({
+  x: Math.cos(angle),
+  y: Math.sin(angle),
+}));
+
+/** The outline of an upright ellipse with these radii. A search thins it out, for speed. */
+function rimPattern(radii: Point, keepEvery = 1): Pattern {
+  return CIRCLE.filter((_, at) => at % keepEvery === 0).map(({ x, y }) => {
+    const [outX, outY] = [x * radii.y, y * radii.x];
+    return {
+      x: Math.round(x * radii.x) | 0,
+      y: Math.round(y * radii.y) | 0,
+      cos: (outX * outX - outY * outY) / (outX * outX + outY * outY),
+      sin: (2 * outX * outY) / (outX * outX + outY * outY),
+    };
+  });
+}
+
 /** The clearest disc of each size, from `smallest` radius to a little over twice that, centred within reach. */
 export function findDiscs(frame: Frame, near: Point, reachPx: number, smallest: number): Disc[] {
   const step = smallest / SMALLEST_MAP_RADIUS;
@@ -48,7 +66,7 @@ export function findDiscs(frame: Frame, near: Point, reachPx: number, smallest: 
         ...placeInFrame(edges, place),
         atSec: frame.atSec,
         radii: scaled(radii, step),
-        clarity: clarityOf(edges, radii, place),
+        clarity: clarityOf(edges, rimPattern(radii), place),
       };
     }).reduce((a, b) => (b.clarity > a.clarity ? b : a)),
   );
@@ -65,7 +83,7 @@ function resize(edges: EdgeMap, place: Point, radii: Point) {
   const grown = (by: Point) => ({ x: radii.x + by.x, y: radii.y + by.y });
   return RESIZES.map((by) => ({
     radii: grown(scaled(by, GROWTH)),
-    clarity: clarityOf(edges, grown(by), place),
+    clarity: clarityOf(edges, rimPattern(grown(by)), place),
   })).reduce((a, b) => (b.clarity > a.clarity ? b : a));
 }
 

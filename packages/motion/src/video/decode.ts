@@ -62,7 +62,8 @@ export async function decodeFrames(
   const { output: pictures, log } = await runTool(
     'ffmpeg',
     [
-      ...shortcuts(video),
+      // Filters work in one slice per thread, and the seams must not depend on the machine.
+      ...['-filter_threads', '4', ...shortcuts(video)],
       ...inputArgs(file),
       ...['-map', '0:V:0', '-vf', [...THINNING_FILTERS, ...pictureFilters(video, size)].join()],
       ...['-fps_mode', 'passthrough', '-frames:v', String(MOST_FRAMES), '-f', 'rawvideo', 'pipe:1'],

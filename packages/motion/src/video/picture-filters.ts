@@ -25,8 +25,8 @@ export function pictureFilters({ hdr }: VideoInfo, { width, height }: Size): str
     scale,
     `zscale=tin=${curve}:min=2020_ncl:pin=2020:t=linear:p=709:npl=${WHITE_NITS}`,
     'format=gbrpf32le',
-    // Mobius leaves shadows and mid-tones as they are, and compresses only highlights.
-    `tonemap=mobius:param=0.5:desat=0:peak=${PEAK_NITS / WHITE_NITS}`,
+    // Mobius leaves darker tones as they are, and compresses highlights.
+    `tonemap=mobius:desat=0:peak=${PEAK_NITS / WHITE_NITS}`,
     'zscale=t=709:m=709:r=tv',
     'format=yuv420p',
   ];

@@ -1,14 +1,11 @@
 // Which way the edges run in a part of a frame. Each pixel holds its edge's direction as a vector at
 // twice the angle, so that dark-on-light and light-on-dark agree and clutter averages to nothing.
 import type { Point } from '../tracks';
-import { type Frame, toRgb } from '../video/frame';
+import { type Frame, type Grid, placeOn, toRgb } from './frame';
 
 export interface EdgeMap {
-  /** The place in the frame of the map's middle pixel. */
-  centre: Point;
-  /** Frame pixels per map pixel. */
-  step: number;
-  columns: number;
+  /** It has an odd number of columns and rows, and places on the map count from its middle. */
+  grid: Grid;
   cos: Float32Array;
   sin: Float32Array;
 }
@@ -22,7 +19,17 @@ const FAINT_EDGE = 3 * 24 ** 2;
 /** The map reaches so many of its own pixels each way from the centre. */
 export function edgesAround(frame: Frame, centre: Point, step: number, reach: Point): EdgeMap {
   const [columns, rows] = [2 * Math.ceil(reach.x) + 3, 2 * Math.ceil(reach.y) + 3];
-  const grid = { centre, columns, rows, across: { x: step, y: 0 }, down: { x: 0, y: step } };
+  return edgesOn(frame, {
+    centre,
+    columns,
+    rows,
+    across: { x: step, y: 0 },
+    down: { x: 0, y: step },
+  });
+}
+
+export function edgesOn(frame: Frame, grid: Grid): EdgeMap {
+  const { columns, rows } = grid;
   const rgb = toRgb(frame, grid);
   const cos = new Float32Array(columns * rows);
   const sin = new Float32Array(columns * rows);
@@ -45,15 +52,16 @@ export function edgesAround(frame: Frame, centre: Point, step: number, reach: Po
     cos[pixel] = (xx - yy) / (xx + yy + FAINT_EDGE);
     sin[pixel] = (2 * xy) / (xx + yy + FAINT_EDGE);
   }
-  return { centre, step, columns, cos, sin };
+  return { grid, cos, sin };
 }
 
-const pixelAt = ({ cos, columns }: EdgeMap, x: number, y: number) =>
-  (cos.length >> 1) + y * columns + x;
+const pixelAt = ({ cos, grid }: EdgeMap, x: number, y: number) =>
+  (cos.length >> 1) + y * grid.columns + x;
 
 /** 1 where every edge of the pattern is there, 0 on a blank or cluttered part of the map. */
 export function match(edges: EdgeMap, pattern: Pattern, x: number, y: number): number {
-  const { cos, sin, columns } = edges;
+  const { cos, sin } = edges;
+  const { columns } = edges.grid;
   const origin = pixelAt(edges, x, y);
   let sum = 0;
   for (const point of pattern) {
@@ -64,34 +72,15 @@ export function match(edges: EdgeMap, pattern: Pattern, x: number, y: number): n
 }
 
 /** Stricter than `match`: an edge 12° off counts half, so a rounded shoulder is not a plate. */
-export function clarityOf(edges: EdgeMap, radii: Point, middle: Point): number {
-  const rim = rimPattern(radii);
+export function clarityOf(edges: EdgeMap, outline: Pattern, middle: Point): number {
   let sum = 0;
-  for (const point of rim) {
+  for (const point of outline) {
     const at = pixelAt(edges, middle.x + point.x, middle.y + point.y);
     const [cos, sin] = [edges.cos[at] ?? 0, edges.sin[at] ?? 0];
     const along = cos * point.cos + sin * point.sin;
     if (along > 0) sum += along * (along ** 2 / (cos ** 2 + sin ** 2)) ** 4;
   }
-  return sum / rim.length;
-}
-
-const CIRCLE = Array.from({ length: 96 }, (_, at) => (2 * Math.PI * at) / 96).map((angle) => ({
-  x: Math.cos(angle),
-  y: Math.sin(angle),
-}));
-
-/** The outline of an upright ellipse with these radii. A search thins it out, for speed. */
-export function rimPattern(radii: Point, keepEvery = 1): Pattern {
-  return CIRCLE.filter((_, at) => at % keepEvery === 0).map(({ x, y }) => {
-    const [outX, outY] = [x * radii.y, y * radii.x];
-    return {
-      x: Math.round(x * radii.x) | 0,
-      y: Math.round(y * radii.y) | 0,
-      cos: (outX * outX - outY * outY) / (outX * outX + outY * outY),
-      sin: (2 * outX * outY) / (outX * outX + outY * outY),
-    };
-  });
+  return sum / outline.length;
 }
 
 /** The clear edges inside an ellipse: a plate's hub, rings and lettering. */
@@ -125,7 +114,5 @@ export function bestPlace(reach: Point, worth: (x: number, y: number) => number)
   return best;
 }
 
-export const placeInFrame = ({ centre, step }: EdgeMap, { x, y }: Point): Point => ({
-  x: centre.x + x * step,
-  y: centre.y + y * step,
-});
+export const placeInFrame = ({ grid }: EdgeMap, { x, y }: Point) =>
+  placeOn(grid, grid.columns / 2 + x, grid.rows / 2 + y);
