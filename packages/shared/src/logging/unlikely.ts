@@ -3,7 +3,7 @@ import { formatClock, formatMinutes } from '../dates';
 import { countOf, distance, weight } from '../units';
 import type { SetNumbers } from './draft';
 
-const MOST = { weightKg: 500, reps: 100, seconds: 3600 };
+const MOST = { weightKg: 350, reps: 100, seconds: 3600 };
 
 /** A slipped digit multiplies a weight; training never does from one time to the next. */
 const isLeap = (weightKg: number, usualKg: number) =>

@@ -2,17 +2,18 @@ import { useEffect, useState } from 'react';
 import { Animated, Easing, StyleSheet, View } from 'react-native';
 import { HAS_NATIVE_DRIVER } from '@/components';
 import { useReducedMotion } from '@/platform/reduced-motion';
-import { usePalette } from '@/theme';
+import { darkPalette } from '@/theme';
 
-const TONES = ['gold', 'accent', 'good'] as const;
+// The light theme's colours are darkened for text, which makes dull confetti.
+const COLOURS = [darkPalette.gold, darkPalette.accent, darkPalette.good];
 
 // Multiples of an irrational number scatter evenly, with no random source.
 const scatter = (index: number, root: number) => (index * Math.sqrt(root)) % 1;
 
-const PIECES = Array.from({ length: 14 }, () => TONES)
+const PIECES = Array.from({ length: 14 }, () => COLOURS)
   .flat()
-  .map((tone, index) => ({
-    tone,
+  .map((backgroundColor, index) => ({
+    backgroundColor,
     left: `${Math.round(scatter(index, 2) * 100)}%` as const,
     fall: [-20 - scatter(index, 3) * 220, 260 + scatter(index, 5) * 340],
     spin: ['0deg', `${Math.round(scatter(index, 7) * 1400 - 700)}deg`],
@@ -20,7 +21,6 @@ const PIECES = Array.from({ length: 14 }, () => TONES)
 
 /** Falls once over its parent, unless motion is reduced. */
 export function Confetti() {
-  const palette = usePalette();
   const reduced = useReducedMotion();
   const [time] = useState(() => new Animated.Value(0));
 
@@ -39,7 +39,7 @@ export function Confetti() {
   const opacity = time.interpolate({ inputRange: [0, 0.75, 1], outputRange: [1, 1, 0] });
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, styles.sky]}>
-      {PIECES.map(({ tone, left, fall, spin }, index) => {
+      {PIECES.map(({ backgroundColor, left, fall, spin }, index) => {
         const transform = [
           { translateY: time.interpolate({ inputRange: [0, 1], outputRange: fall }) },
           { rotate: time.interpolate({ inputRange: [0, 1], outputRange: spin }) },
@@ -47,7 +47,7 @@ export function Confetti() {
         return (
           <Animated.View
             key={index}
-            style={[styles.piece, { left, opacity, transform, backgroundColor: palette[tone] }]}
+            style={[styles.piece, { left, opacity, transform, backgroundColor }]}
           />
         );
       })}

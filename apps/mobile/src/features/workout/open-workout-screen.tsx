@@ -7,7 +7,7 @@ import {
   type WorkoutDraft,
 } from '@midfoot/shared';
 import { router } from 'expo-router';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { Button, confirm, EmptyState, goBack, Screen } from '@/components';
 import { haptic } from '@/platform/haptics';
 import { saveRecord, useAccountData } from '@/sync';
@@ -52,7 +52,8 @@ async function finish(draft: WorkoutDraft) {
 
 export function OpenWorkoutScreen() {
   const draft = useOpenWorkout();
-  const rest = useRest();
+  // The tick is painted first, and the timer that it starts a frame later.
+  const rest = useDeferredValue(useRest());
   const bests = useAccountData(getBestsToBeat);
   const [leaving, setLeaving] = useState(false);
 
