@@ -1,12 +1,12 @@
+import { JOINTS, SINGLETON_ID } from '@midfoot/shared';
 import { setAudioModeAsync } from 'expo-audio';
 import { Camera, CameraView } from 'expo-camera';
-import { File, Paths, UploadType } from 'expo-file-system';
+import { Directory, File, Paths, UploadType } from 'expo-file-system';
 import * as Picker from 'expo-image-picker';
 import { useKeepAwake } from 'expo-keep-awake';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import * as Speech from 'expo-speech';
 import { Linking } from 'react-native';
-import { SINGLETON_ID } from '@midfoot/shared';
 import { hasDrafts } from '@/sync';
 import { renderApp, SESSION } from '../../../test/render-app';
 
@@ -179,22 +179,23 @@ it('dates a photo by its own tag', async () => {
   ]);
 });
 
+const empty = 'suggestions observations improvements safetyConcerns correctives cues gear'.split(
+  ' ',
+);
+const analysis = {
+  ...Object.fromEntries(empty.map((section) => [section, []])),
+  id: 'curl',
+  date: '2023-06-12',
+  liftType: 'other',
+  status: 'done',
+  score: 68,
+  scoreSource: 'estimated',
+  riskLevel: 'low',
+  summary: 'Steady.',
+  voiceoverText: 'Each rep took 1.5 seconds. Keep your elbows still.',
+};
+
 it('reads the coaching aloud when there is no recording, and resumes where it paused', async () => {
-  const empty = 'suggestions observations improvements safetyConcerns correctives cues gear'.split(
-    ' ',
-  );
-  const analysis = {
-    ...Object.fromEntries(empty.map((section) => [section, []])),
-    id: 'curl',
-    date: '2023-06-12',
-    liftType: 'other',
-    status: 'done',
-    score: 68,
-    scoreSource: 'estimated',
-    riskLevel: 'low',
-    summary: 'Steady.',
-    voiceoverText: 'Each rep took 1.5 seconds. Keep your elbows still.',
-  };
   await renderApp('/analysis/curl', { records: { formAnalysis: [analysis] } });
   expect(screen.getByText('AI estimate')).toBeOnTheScreen();
 
@@ -213,4 +214,31 @@ it('reads the coaching aloud when there is no recording, and resumes where it pa
     'Keep your elbows still.',
   ]);
   expect(button('Play coaching')).toBeOnTheScreen();
+});
+
+it('replays a cached video, and sets no rate on a paused one, which iOS would start', async () => {
+  const cache = new Directory(Paths.cache, SESSION.userId);
+  cache.create({ idempotent: true });
+  const poses = [{ atSec: 2, joints: JOINTS.map((_, index) => [0.5, index / 20]) }];
+  new File(cache, 'replay.json').write(
+    JSON.stringify({ width: 720, height: 1280, fps: 25, poses, barPath: null }),
+  );
+  new File(cache, 'copy.mp4').write('video');
+  const media = { durationSec: 5, replayPath: 'replay.json', playbackPath: 'copy.mp4' };
+  await renderApp('/analysis/curl?at=2', {
+    records: { formAnalysis: [{ ...analysis, ...media }] },
+  });
+  fireEvent(screen.getByLabelText('Preparing the replay'), 'layout', {
+    nativeEvent: { layout: { width: 358 } },
+  });
+  await wait(0.5);
+
+  const { player } = screen.UNSAFE_getByType('VideoView').props;
+  expect(player.currentTime).toBeCloseTo(2.02);
+  expect(screen.getByTestId('skeleton').props.d).toMatch(/^M179/);
+  await press('Speed: 1×');
+  expect(player.playbackRate).toBeUndefined();
+  await press('Play video');
+  expect(player.playbackRate).toBe(0.5);
+  expect(player.play).toHaveBeenCalledTimes(1);
 });

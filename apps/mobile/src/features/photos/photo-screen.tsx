@@ -9,7 +9,6 @@ import { saveRecord } from '@/sync';
 import { FullPhoto } from './full-photo';
 import { PairButtons } from './pair-buttons';
 import { PhotoFields } from './photo-fields';
-import { describePhoto } from './poses';
 import { usePhotos } from './use-photos';
 
 /** One photo at full size. With `pose`, the arrows step through that pose alone. */

@@ -19,6 +19,8 @@ interface PlaybackState {
   rate: number;
 }
 
+/** What is drawn now reaches the screen one display frame later. */
+const DRAW_SEC = 1 / 60;
 const NEAR_END_SEC = 0.2;
 const MOST_DRIFT_SEC = 0.1;
 /** A phone's player reports its old position for about this long after a seek. */
@@ -127,8 +129,8 @@ export class Playback {
     const [lead, ...others] = this.tracks;
     if (!lead) return;
     this.frame = requestAnimationFrame(() => this.tick());
-    const { atSec: shownSec, lengthSec } = this.state.getState();
-    const atSec = Math.max(0, timeOf(lead));
+    const { atSec: shownSec, lengthSec, rate } = this.state.getState();
+    const atSec = Math.max(0, timeOf(lead) + DRAW_SEC * rate);
     const sinceSeekMs = Date.now() - this.soughtAt;
     if (sinceSeekMs < SEEK_MS && Math.abs(atSec - shownSec) > SEEK_MS / 1000) return;
 
