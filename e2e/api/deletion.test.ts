@@ -4,7 +4,8 @@ import { JobQueue } from '../../apps/api/src/jobs/job-queue';
 import { Scratch } from '../../apps/api/src/media/scratch';
 import { MEDIA_STORE } from '../../apps/api/src/media/stores/media-store';
 import { startTestServer } from '../support';
-import { fullAccount, rowsMentioning } from './full-account';
+import { rowsMentioning } from '../support/rows-mentioning';
+import { fullAccount } from './full-account';
 import { PATIENCE } from './samples';
 
 let server, erase;

@@ -4,7 +4,8 @@ import { afterAll, beforeAll, beforeEach, expect, test, vi } from 'vitest';
 import { drawnClip } from '../../dev/drawn-lifter';
 import { createTestStorage, signUp, spawnServer } from '../support';
 import { startDatabaseProxy } from './database-proxy';
-import { PRIVATE_TEXT, rowsMentioning } from './full-account';
+import { rowsMentioning } from '../support/rows-mentioning';
+import { PRIVATE_TEXT } from './full-account';
 import { PATIENCE } from './samples';
 
 let storage, proxy, api, worker, lifter, clip;

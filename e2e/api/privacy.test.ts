@@ -1,7 +1,8 @@
 import { UserDatabase } from '@midfoot/api';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { ApiClient, startTestServer } from '../support';
-import { fullAccount, OWNED_ID, PRIVATE_TEXT, rowsMentioning } from './full-account';
+import { rowsMentioning } from '../support/rows-mentioning';
+import { fullAccount, OWNED_ID, PRIVATE_TEXT } from './full-account';
 import { photoRecord, tombstone } from './samples';
 
 let server, owner;

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { ApiClient } from '../support/client';
 import {
+  anotherSession,
   APP_URL,
   button,
   expect,
@@ -46,12 +46,9 @@ test('a newcomer signs up, is onboarded and lands on Home', async ({ page }) => 
   await button(page, 'Start training').click();
   await expect(tab(page, 'Home')).toBeVisible();
 
-  const { token } = await new ApiClient(APP_URL).ok('POST', '/auth/signin', {
-    email,
-    password: 'long enough',
-  });
+  const account = await anotherSession({ url: APP_URL, email, password: 'long enough' });
   await expect
-    .poll(() => new ApiClient(APP_URL, token).list('profile'))
+    .poll(() => account.list('profile'))
     .toMatchObject([
       {
         displayName: 'Grace',
@@ -109,8 +106,7 @@ test('changing the password ends the other sessions, and not this one', async ({
   page,
   lifter,
 }) => {
-  const { email, password } = lifter;
-  const { token } = await new ApiClient(APP_URL).ok('POST', '/auth/signin', { email, password });
+  const account = await anotherSession(lifter);
   await page.goto('/settings/password');
   await field(page, 'Current password').fill('not the password');
   await field(page, 'New password').fill('a new password');
@@ -120,6 +116,6 @@ test('changing the password ends the other sessions, and not this one', async ({
   await field(page, 'Current password').fill(password);
   await button(page, 'Save password').click();
   await expect(text(page, 'Password changed')).toBeVisible();
-  expect((await new ApiClient(APP_URL, token).call('GET', '/records')).status).toBe(401);
+  expect((await account.call('GET', '/records')).status).toBe(401);
   expect((await lifter.call('GET', '/records')).status).toBe(200);
 });

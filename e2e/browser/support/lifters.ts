@@ -1,5 +1,6 @@
-import { SINGLETON_ID, type Profile } from '@midfoot/shared';
+import { SINGLETON_ID, type Profile, type SessionGrant } from '@midfoot/shared';
 import type { Page } from '@playwright/test';
+import { ApiClient } from '../../../dev/api-client';
 import { signUp, type Lifter } from '../../support/client';
 
 /** A new account that has been through onboarding. */
@@ -16,6 +17,15 @@ export async function onboardedLifter(url: string, profile: Partial<Profile> = {
     ...profile,
   });
   return lifter;
+}
+
+/** The same account on another device. */
+export async function anotherSession({ url, email, password }: Lifter) {
+  const { token } = await new ApiClient(url).ok<SessionGrant>('POST', '/auth/signin', {
+    email,
+    password,
+  });
+  return new ApiClient(url, token);
 }
 
 /** Stores the lifter's session in the browser, as signing in does, ahead of the first page load. */

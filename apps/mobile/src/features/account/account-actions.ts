@@ -1,14 +1,8 @@
-import { countOf, listOf, type Credentials, type SessionGrant } from '@midfoot/shared';
+import { listOf, type Credentials, type SessionGrant } from '@midfoot/shared';
 import { api, beginSession, endSession } from '@/api';
 import { confirm } from '@/components';
-import {
-  accountData,
-  eraseAccountData,
-  hasDrafts,
-  loadAccountData,
-  syncNow,
-  useAccountData,
-} from '@/sync';
+import { accountData, eraseAccountData, loadAccountData, syncNow, useAccountData } from '@/sync';
+import { unsentWork } from './close-account';
 
 export async function enterAccount(way: 'signin' | 'signup', credentials: Credentials) {
   const grant = await api<SessionGrant>('POST', `/auth/${way}`, { body: credentials });
@@ -19,18 +13,8 @@ export async function enterAccount(way: 'signin' | 'signup', credentials: Creden
   useAccountData.setState({ data });
 }
 
-function unsentWork(): string[] {
-  const changes = accountData().replica.outstanding().length;
-  return [
-    ...(changes ? [countOf(changes, 'unsent change')] : []),
-    ...(hasDrafts() ? ['an unfinished workout or draft'] : []),
-  ];
-}
-
-/** Clears the device of the account, unless it holds work that the server does not have. */
 export async function signOut() {
-  const data = accountData();
-  if (data.replica.outstanding().length) await syncNow();
+  if (accountData().replica.outstanding().length) await syncNow();
   const unsent = unsentWork();
   const goAhead =
     unsent.length === 0 ||
@@ -44,11 +28,11 @@ export async function signOut() {
   // Signing out works offline too: the token is forgotten here, and lapses on the server.
   await api('POST', '/auth/signout', { timeoutMs: 4000 }).catch(() => {});
   await endSession('signed-out');
-  if (unsent.length === 0) await eraseAccountData(data);
 }
 
 export async function deleteAccount() {
   const data = accountData();
   await api('DELETE', '/account');
+  // Unsent work goes too.
   await eraseAccountData(data).finally(() => endSession('deleted'));
 }

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
-import { queryClient, restoreSession, useSession } from '@/api';
-import { clearToasts, useDialogQueue } from '@/components';
+import { restoreSession, useSession } from '@/api';
 import { getProfile, keepSynced, loadAccountData, useAccountData, type AccountData } from '@/sync';
+import { closeAccount } from './close-account';
 
 type AccountStage = 'starting' | 'signed-out' | 'onboarding' | 'signed-in';
 
@@ -14,14 +14,6 @@ function stageOf({ data }: { data?: AccountData }): AccountStage {
 async function resumeStoredSession() {
   const session = await restoreSession();
   if (session) useAccountData.setState({ data: await loadAccountData(session.userId) });
-}
-
-/** Leaves nothing of an account in memory or on screen. What the device stores is untouched. */
-function closeAccount() {
-  useAccountData.setState({ data: undefined });
-  queryClient.clear();
-  clearToasts();
-  for (const question of useDialogQueue.getState().questions) question.answer();
 }
 
 /** Opens the stored session's account, keeps it synced, and says which screens it may see. */
