@@ -120,3 +120,15 @@ test('a refused record is shown with its cause, and a sync with nothing new is o
   await expect(button(page, 'Sync now')).toBeEnabled();
   expect(requests).toEqual(['GET']);
 });
+
+test('a double tap on Save stores one record, and presses nothing underneath', async ({
+  page,
+  lifter,
+}) => {
+  await page.goto('/cardio/new');
+  await field(page, 'Duration').fill('30');
+  await field(page, 'Distance').fill('5');
+  await button(page, 'Save cardio').dblclick({ delay: 20 });
+  await expect.poll(() => storedDistances(lifter)).toEqual([5]);
+  await expect(tab(page, 'Home')).toHaveAttribute('aria-selected', 'true');
+});

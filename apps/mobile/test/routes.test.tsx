@@ -1,5 +1,6 @@
 import { readdirSync } from 'node:fs';
 import { challengesOn } from '@midfoot/shared';
+import { act, fireEvent } from 'expo-router/testing-library';
 import { today } from '@/platform/today';
 import { renderApp } from './render-app';
 import { SAMPLE_RECORDS } from './sample-records';
@@ -22,14 +23,26 @@ const ADDRESSES = {
   '/warmup/[lift]': ['/warmup/squat'],
 };
 
+/** Screens that exist only in mid-task: where to start, and what to press to get there. */
+const PATHS_TO = {
+  '/workout/open': ['/plan/a', 'Start Legs'],
+  '/exercises': ['/workout/a/edit', 'Add exercise'],
+  '/warmup/countdown': ['/train?view=warmup', 'Start 5-minute warm-up'],
+};
+
 const addresses = routes.flatMap((route) => ADDRESSES[route] ?? route.replace('[id]', 'a'));
 
 it.each(addresses)('renders %s', async (address) => {
   const complaints = ['error', 'warn'].map((level) => jest.spyOn(console, level).mockClear());
-  const screen = await renderApp(address, {
+  const [start, button] = PATHS_TO[address] ?? [address];
+  const screen = await renderApp(start, {
     signedIn: !address.startsWith('/sign-'),
     records: address === '/onboarding' ? { profile: [] } : SAMPLE_RECORDS,
   });
+  if (button) {
+    fireEvent.press(screen.getByRole('button', { name: button }));
+    await act(() => jest.advanceTimersByTimeAsync(500));
+  }
 
   expect(screen).toHavePathname(address.split('?')[0]);
   expect(screen.getAllByRole('heading')).not.toHaveLength(0);

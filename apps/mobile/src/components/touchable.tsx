@@ -1,8 +1,13 @@
-import { useRef, type ReactNode } from 'react';
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import type { ReactNode } from 'react';
+import {
+  Pressable,
+  type GestureResponderEvent,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { DISABLED_OPACITY, themedStyles } from '@/theme';
-
-const DOUBLE_TAP_MS = 400;
+import { isSecondTap, noteFirstTap } from './double-tap';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
   onPress?: () => unknown;
@@ -23,12 +28,11 @@ export function Touchable({
   ...rest
 }: TouchableProps) {
   const styles = useStyles();
-  const lastPress = useRef(-Infinity);
 
-  function press() {
-    const now = performance.now();
-    if (!repeatable && now - lastPress.current < DOUBLE_TAP_MS) return;
-    lastPress.current = now;
+  function press(event?: GestureResponderEvent) {
+    const tap = event?.nativeEvent;
+    if (tap && isSecondTap(tap)) return;
+    if (tap && !repeatable) noteFirstTap(tap);
     onPress?.();
   }
 
