@@ -10,7 +10,7 @@ const HIPS_CM = 22;
 /** About 27° from side-on. */
 const WIDEST_SIDE_VIEW = 0.45;
 /** Builds differ too much for width alone to tell square-on, so depth decides: about 15° off. */
-const NARROWEST_SQUARE_VIEW = 0.75;
+const NARROWEST_SQUARE_VIEW = 0.8;
 const DEEPEST_SQUARE_VIEW = 0.25;
 
 /** How much of the body's width shows: 0 from the side, 1 from the front. */

@@ -1,5 +1,5 @@
 // The model can be confident and wrong. Anatomy gives it away.
-import { clamp, orElse } from '../series';
+import { clamp, most, orElse } from '../series';
 import { trunkRise, usual } from './figures';
 import { distance } from './geometry';
 import {
@@ -29,16 +29,21 @@ export function withoutMisplacedJoints(pose: Pose, boneCm: BoneLengths, sideOn: 
     };
     const trust = (part: Part, share: number) => {
       const joint = jointOf({ joints }, side, part);
-      joints[jointIndex(side, part)] =
-        joint.score * share >= CLEAR ? { ...joint, score: joint.score * share } : HIDDEN;
+      const score = joint.score * orElse(clamp(share, 0, 1), 1);
+      joints[jointIndex(side, part)] = score >= CLEAR ? { ...joint, score } : HIDDEN;
     };
     if (cm('trunk') > LONGEST * boneCm.trunk) trust('shoulder', 0);
     if (cm('thigh') > LONGEST * boneCm.thigh) trust('knee', 0);
-    if (cm('shank') > LONGEST * boneCm.shank) trust('ankle', 0);
+    if (cm('thigh') + cm('shank') > LONGEST * (boneCm.thigh + boneCm.shank)) trust('ankle', 0);
     if (!sideOn) continue;
     if (cm('trunk') < SHORTEST_TRUNK * boneCm.trunk) trust('shoulder', 0);
     // Thigh and shank are about equal, unless the knee has slid up to the hem of the shorts.
-    trust('knee', orElse(clamp((cm('thigh') / cm('shank') - 0.6) / 0.2, 0, 1), 1));
+    trust('knee', (cm('thigh') / cm('shank') - 0.62) / 0.2);
+    // A high phone sets the far leg higher in the picture, but the hidden far hip is drawn on the
+    // near one. That makes the far thigh look more level than it is.
+    const feet = SIDES.map((either) => jointOf(pose, either, 'ankle').y);
+    const raisedCm = (most(feet) - jointOf(pose, side, 'ankle').y) / pose.pxPerCm;
+    for (const part of ['knee', 'ankle'] as const) trust(part, (20 - raisedCm) / 14);
   }
   return { ...pose, joints };
 }

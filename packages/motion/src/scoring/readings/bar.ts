@@ -6,17 +6,30 @@ import type { SeenSet } from '../seen-set';
 import { median, most, orElse, quantile, STEPS_PER_SEC } from '../series';
 import { beyond, firstSeen, highest, typical, UNSEEN, type Reader } from './reading';
 
-/** How far the plate moves forward between two phases, less any drift of the camera. */
+const drift = (home: Pose[], away: Pose[], ahead: Figure) =>
+  beyond(highest(away, ahead), typical(home, ahead).value);
+
+/** Both in the picture and against the feet, so neither a panning camera nor a stray ankle counts. */
 function plateDrift(home: Pose[], away: Pose[], { forward, platePxPerCm }: SeenSet) {
-  const feet = (poses: Pose[]) => typical(poses, (pose) => placeOf(pose, 'ankle').x).value;
-  const panned = orElse(feet(away) - feet(home), 0);
-  const start = typical(home, ({ plate }) => plate.x).value + panned;
-  return beyond(highest(away, ({ plate }) => (forward * (plate.x - start)) / platePxPerCm));
+  const cmAheadOf =
+    (x: Figure): Figure =>
+    (pose) =>
+      (forward * (pose.plate.x - x(pose))) / platePxPerCm;
+  const inPicture = drift(
+    home,
+    away,
+    cmAheadOf(() => 0),
+  );
+  const overFeet = drift(
+    home,
+    away,
+    cmAheadOf((pose) => placeOf(pose, 'ankle').x),
+  );
+  return overFeet.value < inPicture.value ? overFeet : inPicture;
 }
 
 function jointDrift(part: Part, home: Pose[], away: Pose[], { forward }: SeenSet) {
-  const ahead: Figure = (pose) => forward * cmRightOf(pose, part, 'ankle');
-  return beyond(highest(away, ahead), typical(home, ahead).value);
+  return drift(home, away, (pose) => forward * cmRightOf(pose, part, 'ankle'));
 }
 
 /** With no bar to keep over the feet, the shoulders rightly go this much further forward. */

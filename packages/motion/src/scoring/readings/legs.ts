@@ -6,19 +6,35 @@ import {
   hipAngle,
   kneeAngle,
   straighterKnee,
+  thighRise,
   tiltOf,
   type Figure,
 } from '../body/figures';
-import { acosDegrees, angleAt } from '../body/geometry';
+import { acosDegrees, angleAt, distance, tilt } from '../body/geometry';
+import { jointOf, SIDES, type Pose } from '../body/pose';
 import { beyond, firstSeen, highest, lowest, typical, type Reader } from './reading';
 
-/** From upright, so 90° is parallel. From an angle only the thigh's drop in height can be trusted. */
-export const thighAngleAtBottom: Reader = ({ bottom }, { view, boneCm }) =>
-  typical(bottom, (pose) =>
-    view === 'side'
-      ? Math.abs(tiltOf(pose, 'knee', 'hip'))
-      : acosDegrees(cmAbove(pose, 'hip', 'knee') / boneCm.thigh),
+/** From upright, so 90° is parallel. */
+export const thighAngleAtBottom: Reader = ({ bottom, top }, { view, forward, boneCm }) => {
+  // From an angle, only the thigh's drop in height can be trusted.
+  if (view !== 'side')
+    return typical(bottom, (pose) => acosDegrees(thighRise(pose) / boneCm.thigh));
+
+  // Without the knee, how far the leg has folded still fixes the thigh.
+  const folds = SIDES.map((side) => {
+    const ends = (pose: Pose) =>
+      [jointOf(pose, side, 'ankle'), jointOf(pose, side, 'hip')] as const;
+    const straight = typical(top, (pose) => distance(...ends(pose))).value;
+    return typical(
+      bottom,
+      (pose) => acosDegrees(distance(...ends(pose)) / straight) - forward * tilt(...ends(pose)),
+    );
+  });
+  return firstSeen(
+    typical(bottom, (pose) => Math.abs(tiltOf(pose, 'knee', 'hip'))),
+    ...folds,
   );
+};
 
 /** How far the height of the hips wanders on a lifter who is standing still. */
 const HEIGHT_NOISE = 0.04;

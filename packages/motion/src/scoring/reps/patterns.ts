@@ -56,11 +56,12 @@ const squat: LiftPattern = {
   leastTravel: 9,
   usualTravel: 50,
   startsAtTop: true,
-  // Lifting a knee closes the thigh without lowering the hips; a camera does the reverse.
+
   couldBe: (rep) =>
     stands(rep.top) &&
     gain(rep, thighRise) > 4 &&
     usual(rep.bottom, thighRise) > -30 &&
+    // Lifting a knee closes the thigh too, but leaves the hips where they were.
     riseInPicture(rep, 'hip') > 6 &&
     !isSplit(rep),
   isPlainly: (rep) => gain(rep, thighRise) > 14 && !handsHang(rep.bottom),
@@ -145,7 +146,9 @@ export const PATTERNS: Record<NamedLift, LiftPattern> = { squat, bench, deadlift
 export const OTHER_PATTERNS: (Pattern & { fewestReps: number })[] = [
   {
     ...squat,
+    // A lunge folds only one leg.
     leastTravel: 11,
+    usualTravel: 35,
     fewestReps: 1,
     couldBe: (rep) => gain(rep, above('hip', 'ankle')) > 12 && riseInPicture(rep, 'hip') > 14,
   },

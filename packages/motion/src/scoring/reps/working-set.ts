@@ -3,7 +3,7 @@ import { sort, sum } from 'd3-array';
 import { cmAcross, cmRightOf, handRise, trunkRise, usual, type Figure } from '../body/figures';
 import type { Pose } from '../body/pose';
 import { quantile, stepsIn } from '../series';
-import { isOnTheSpot } from './on-the-spot';
+import { isOnTheSpot, isRooted } from './on-the-spot';
 import type { Pattern } from './patterns';
 import { phasesOf, rangeOf, timesOf, type Rep } from './rep';
 import { strokesIn, travelOf } from './strokes';
@@ -31,13 +31,29 @@ const follows = (rep: Rep, next: Rep) =>
 const returnsHome = ({ lifting, lowering }: Rep) =>
   lowering !== null && travelOf(lifting) > 0.6 * travelOf(lowering);
 
-/** A rise that mirrors the rep next to it is a rep too, even if a glitch spoils its posture. */
+/** A rise that mirrors the rep next to it is a rep too, whatever a glitch or a pan made of it. */
 const isTwin = (rep: Rep, rise: Rep) =>
   (follows(rep, rise) || follows(rise, rep)) &&
   lengthSec(rise) < 1.5 * lengthSec(rep) &&
   (['from', 'to'] as const).every(
     (end) => Math.abs(rep.lifting[end] - rise.lifting[end]) < ALIKE * travelOf(rep.lifting),
   );
+
+const isShortRepAfter = (rep: Rep, rise: Rep) =>
+  follows(rep, rise) && travelOf(rise.lifting) >= SHORTEST_REP_CM;
+
+/** The reps, and each further rise that belongs with one of them. */
+function joinedBy(reps: Rep[], rises: Rep[], belong: (rep: Rep, rise: Rep) => boolean): Rep[] {
+  const joined = [...reps];
+  for (const rise of rises.filter(returnsHome)) {
+    const { turnSec } = timesOf(rise);
+    const isNew = joined
+      .map(timesOf)
+      .every(({ startSec, endSec }) => turnSec < startSec || turnSec > endSec);
+    if (isNew && joined.some((rep) => belong(rep, rise))) joined.push(rise);
+  }
+  return sort(joined, ({ lifting }) => lifting.start);
+}
 
 function risesIn(heights: number[], leastTravel: number, startsAtTop: boolean): Rep[] {
   return strokesIn(heights, leastTravel).flatMap((lifting, index, strokes) => {
@@ -70,6 +86,15 @@ function startsAsARep(rep: Rep, next: Rep | undefined, poses: Pose[]): boolean {
   return restSec(rep, next) < 2 * IN_RHYTHM_SEC && (opensClip || !POSITION.some(differs));
 }
 
+/** Anyone bobs a little. One small move counts only if it goes, comes back and stays put. */
+function amountsToASet(reps: Rep[], { leastTravel, usualTravel }: Pattern, poses: Pose[]): boolean {
+  const travel = totalTravel(reps);
+  if (travel >= 0.55 * usualTravel) return true;
+  return (
+    travel >= 1.6 * leastTravel && reps.every((rep) => returnsHome(rep) && isRooted(rep, poses))
+  );
+}
+
 export function workingSet(poses: Pose[], pattern: Pattern, startsAtTop: boolean): Rep[] {
   const heights = weightHeights(poses, pattern);
   const risesOver = (leastTravel: number) =>
@@ -80,26 +105,15 @@ export function workingSet(poses: Pose[], pattern: Pattern, startsAtTop: boolean
   const all = risesOver(pattern.leastTravel);
   if (all.length === 0) return [];
 
-  const fullTravel = Math.min(pattern.usualTravel, quantile(all.map(rangeOf), 0.8));
+  // A wobble may have split a rise, in which case its lowering is the better guide.
+  const ranges = all.map((rep) => Math.min(rangeOf(rep), 1.5 * travelOf(rep.lifting)));
+  const fullTravel = Math.min(pattern.usualTravel, quantile(ranges, 0.8));
   const steadyTravel = Math.max(pattern.leastTravel, WOBBLE * fullTravel);
-  const reps = risesOver(steadyTravel).filter(
+  const full = risesOver(steadyTravel).filter(
     ({ lifting }) => travelOf(lifting) >= RACKING * fullTravel,
   );
-  const counted = [...reps];
-  for (const rise of [...risesIn(heights, steadyTravel, startsAtTop), ...all]) {
-    const { turnSec } = timesOf(rise);
-    const isCounted = counted
-      .map(timesOf)
-      .some(({ startSec, endSec }) => turnSec >= startSec && turnSec <= endSec);
-    if (isCounted || !returnsHome(rise)) continue;
-    const isShortRep =
-      all.includes(rise) &&
-      travelOf(rise.lifting) >= SHORTEST_REP_CM &&
-      counted.some((rep) => follows(rep, rise));
-    if (isShortRep || (reps.some((rep) => isTwin(rep, rise)) && isOnTheSpot(rise, poses)))
-      counted.push(rise);
-  }
-  // A small move is a rep only if it is repeated.
-  if (totalTravel(counted) < 1.6 * pattern.leastTravel) return [];
-  return sort(counted, ({ lifting }) => lifting.start);
+
+  const withTwins = joinedBy(full, risesIn(heights, steadyTravel, startsAtTop), isTwin);
+  const reps = joinedBy(withTwins, all, isShortRepAfter);
+  return amountsToASet(reps, pattern, poses) ? reps : [];
 }
