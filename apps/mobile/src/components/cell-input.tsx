@@ -1,6 +1,7 @@
-import { useState, type Ref } from 'react';
+import type { Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
-import { corner, font, themedStyles, TOUCH, usePalette } from '@/theme';
+import { corner, font, themedStyles, TOUCH } from '@/theme';
+import { useInput } from './use-input';
 
 export interface CellInputProps extends Omit<TextInputProps, 'style'> {
   ref?: Ref<TextInput>;
@@ -23,24 +24,14 @@ export function CellInput({
   ...input
 }: CellInputProps) {
   const styles = useStyles();
-  const palette = usePalette();
-  const [focused, setFocused] = useState(false);
+  const { focused, shared } = useInput({ onFocus, onBlur });
   return (
     <TextInput
       aria-label={label}
-      placeholderTextColor={palette.faint}
-      selectionColor={palette.accent}
       maxFontSizeMultiplier={1.15}
       autoComplete="off"
       selectTextOnFocus
-      onFocus={(event) => {
-        setFocused(true);
-        onFocus?.(event);
-      }}
-      onBlur={(event) => {
-        setFocused(false);
-        onBlur?.(event);
-      }}
+      {...shared}
       style={[
         styles.cell,
         { width },

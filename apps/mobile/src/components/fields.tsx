@@ -1,11 +1,12 @@
-import { useState, type ReactNode, type Ref } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { DayPicker } from '@/platform/day-picker';
 import type { DayPickerProps } from '@/platform/day-picker-props';
-import { corner, font, space, themedStyles, usePalette } from '@/theme';
+import { corner, font, space, themedStyles } from '@/theme';
 import { Icon, type IconName } from './icon';
 import { Column } from './layout';
 import { Text } from './text';
+import { useInput } from './use-input';
 
 interface LabelProps {
   label: string;
@@ -68,8 +69,7 @@ export function TextField({
   ...input
 }: TextFieldProps) {
   const styles = useStyles();
-  const palette = usePalette();
-  const [focused, setFocused] = useState(false);
+  const { focused, shared } = useInput({ onFocus, onBlur });
   return (
     <Labelled {...{ label, hideLabel, hint, problem, grow }}>
       <View style={[styles.box, focused && styles.focused, !!problem && styles.invalid]}>
@@ -80,17 +80,8 @@ export function TextField({
         )}
         <TextInput
           aria-label={label}
-          placeholderTextColor={palette.faint}
-          selectionColor={palette.accent}
           maxFontSizeMultiplier={1.6}
-          onFocus={(event) => {
-            setFocused(true);
-            onFocus?.(event);
-          }}
-          onBlur={(event) => {
-            setFocused(false);
-            onBlur?.(event);
-          }}
+          {...shared}
           style={[styles.input, input.multiline && styles.multiline]}
           {...input}
         />
