@@ -8,6 +8,7 @@ import type { Size } from '../video/picture-filters';
 
 /** Below this score the model is guessing. */
 export const SEEN = 0.2;
+const FIRST_BODY_JOINT = JOINTS.indexOf('leftShoulder');
 
 const sidesOf = (joints: Keypoint[], part: Part) =>
   [jointOf({ joints }, 'left', part), jointOf({ joints }, 'right', part)] as const;
@@ -43,7 +44,7 @@ export function bodySize(joints: Keypoint[]): number {
 
 /** How sure the model is of the better-seen half of the body: a plate may hide the rest. */
 export function presence(joints: Keypoint[]): number {
-  const scores = joints.slice(JOINTS.indexOf('leftShoulder')).map(({ score }) => score);
+  const scores = joints.slice(FIRST_BODY_JOINT).map(({ score }) => score);
   return mean(scores.sort((a, b) => b - a).slice(0, scores.length / 2));
 }
 
@@ -61,6 +62,18 @@ export function likeness(a: Keypoint[], b: Keypoint[], apartSec: number): number
   }
   const sizeMatch = Math.min(1, (1.25 * Math.min(...sizes)) / Math.max(...sizes));
   return (near / weights) * sizeMatch ** 2;
+}
+
+/** Whether every joint lies on its way from one pose to another, wherever both show it. */
+export function liesBetween(joints: Keypoint[], before: Keypoint[], after: Keypoint[]): boolean {
+  const longestDetour = bodySize(joints) * 0.22;
+  return joints.every((joint, at) => {
+    const [from = joint, to = joint] = [before[at], after[at]];
+    const detour = distance(from, joint) + distance(joint, to) - distance(from, to);
+    return (
+      at < FIRST_BODY_JOINT || Math.min(from.score, to.score) < 1.5 * SEEN || detour < longestDetour
+    );
+  });
 }
 
 /** From 0 to 1. Through a rep a lifter's feet stay put, and their weight stays over them. */

@@ -3,7 +3,7 @@ import type { Crop } from '../pose/estimator';
 import { distance } from '../scoring/body/geometry';
 import { clamp } from '../scoring/series';
 import { otherFraming } from './framing';
-import { along, bodySize, leftTheSpot, likeness, presence } from './likeness';
+import { along, bodySize, leftTheSpot, liesBetween, likeness, presence } from './likeness';
 import { outfitChange } from './outfit';
 import type { Reel, Sighting } from './reel';
 
@@ -13,6 +13,9 @@ const PLAIN_PRESENCE = 0.6;
 const SURE_PRESENCE = { bench: 0.85, standing: 0.68 };
 const SAME_PERSON = 0.2;
 const CONVINCING = 0.55;
+
+/** Sightings of the person being looked for, the nearest in time first. */
+export type Known = [Sighting, ...Sighting[]];
 
 /** A plate changes a lifter's colours and a pan moves them. Both at once is someone else. */
 const strangeness = (a: Sighting, b: Sighting) =>
@@ -66,12 +69,20 @@ async function lookFor(reel: Reel, index: number, crop: Crop, known: Sighting[])
   );
 }
 
+/** Neighbours that agree are a second opinion already, but they may all have a spotter's arms. */
+function isSettled({ liftType }: Reel, { joints }: Sighting, [before, after = before]: Known) {
+  if (liftType === 'bench') return presence(joints) >= SURE_PRESENCE.bench;
+  return (
+    presence(joints) >= SURE_PRESENCE.standing || liesBetween(joints, before.joints, after.joints)
+  );
+}
+
 /** Looks in each crop in turn until the person is convincingly found, and again if they are unclear. */
 export async function seek(
   reel: Reel,
   index: number,
   crops: [Crop, ...Crop[]],
-  known: [Sighting, ...Sighting[]],
+  known: Known,
 ): Promise<Sighting | undefined> {
   const convincing = (person: Sighting) => resemblance(person, known) > CONVINCING;
   const better = (...people: (Sighting | undefined)[]) =>
@@ -84,8 +95,7 @@ export async function seek(
     found = better(found, await lookFor(reel, index, crop, known));
     if (found && convincing(found)) break;
   }
-  const sure = SURE_PRESENCE[reel.liftType === 'bench' ? 'bench' : 'standing'];
-  if (found && presence(found.joints) >= sure) return found;
+  if (found && isSettled(reel, found, known)) return found;
 
   const second = await lookFor(reel, index, otherFraming(crops[0], known[0].joints, reel), known);
   return found && second && likeness(found.joints, second.joints, 0) > CONVINCING

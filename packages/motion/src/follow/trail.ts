@@ -5,7 +5,7 @@ import { distance } from '../scoring/body/geometry';
 import type { Frame } from '../video/frame';
 import type { Reel, Sighting } from './reel';
 import { cropAround, cropBetween } from './framing';
-import { seek } from './seek';
+import { type Known, seek } from './seek';
 
 /** In frames, at 15 a second. */
 export const STRIDE = 8;
@@ -46,8 +46,7 @@ export async function fillTrail(reel: Reel, trail: Sighting[], wantsMore: WantsM
   return (await Promise.all(stretches)).flat();
 }
 
-/** `recent` is newest first. */
-async function stride(reel: Reel, index: number, recent: [Sighting, ...Sighting[]]) {
+async function stride(reel: Reel, index: number, recent: Known) {
   const [last] = recent;
   const crop = cropAround(last.joints, reel);
   // A passer-by may just have drawn the crop away. Once lost, the camera may have swung instead.
@@ -62,11 +61,7 @@ async function stride(reel: Reel, index: number, recent: [Sighting, ...Sighting[
   return (await seek(reel, index, [centred], [found])) ?? found;
 }
 
-async function walk(
-  reel: Reel,
-  [index, ...further]: number[],
-  recent: [Sighting, ...Sighting[]],
-): Promise<Sighting[]> {
+async function walk(reel: Reel, [index, ...further]: number[], recent: Known): Promise<Sighting[]> {
   if (index === undefined) return [];
   const found = await stride(reel, index, recent);
   if (!found) return walk(reel, further, recent);

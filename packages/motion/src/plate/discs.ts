@@ -13,7 +13,6 @@ import {
   match,
   type Pattern,
   placeInFrame,
-  rimPattern,
 } from '../video/edges';
 
 /** An upright ellipse, which is how a plate looks from beside it. */
@@ -76,7 +75,7 @@ export function findDiscs(frame: Frame, near: Point, reachPx: number, smallest: 
 const SEARCH = { x: 6, y: 18 };
 const JUMP_COST = 0.15;
 /** Perspective changes a plate's size only slowly. */
-const GROWTH = 0.3;
+const GROWTH = 0.15;
 const RESIZES = [0, -1, 1].flatMap((x) => [0, -1, 1].map((y) => ({ x, y })));
 
 function resize(edges: EdgeMap, place: Point, radii: Point) {

@@ -11,6 +11,12 @@ export interface Frame {
 export const nearestTo = <Item extends { atSec: number }>(items: Item[], atSec: number) =>
   items.reduce((a, b) => (Math.abs(b.atSec - atSec) < Math.abs(a.atSec - atSec) ? b : a));
 
+export const during = <Item extends { atSec: number }>(
+  items: Item[],
+  fromSec: number,
+  toSec: number,
+) => items.filter(({ atSec }) => atSec >= fromSec && atSec <= toSec);
+
 export interface Plane {
   width: number;
   height: number;
@@ -72,23 +78,27 @@ export function toRgb(frame: Frame, grid = everyPixel(frame)): Uint8ClampedArray
   const [luma, blues, reds] = planesOf(frame);
   const rgb = new Uint8ClampedArray(columns * rows * 3);
   // When shrinking, four spread taps keep noise and fine texture from flickering.
-  const spread = Math.max(0, Math.hypot(across.x, across.y) - 1) / 4;
+  const shrink = Math.hypot(across.x, across.y);
+  const taps = shrink < 1.4 ? 1 : 4;
+  const spread = taps === 1 ? 0 : (shrink - 1) / 4;
+  const { x: stepX, y: stepY } = across;
+  const { width, height } = luma;
   for (let row = 0; row < rows; row++) {
-    const start = placeOn(grid, 0.5, row + 0.5);
+    const { x: startX, y: startY } = placeOn(grid, 0.5, row + 0.5);
     for (let column = 0; column < columns; column++) {
-      const x = start.x + column * across.x;
-      const y = start.y + column * across.y;
-      if (x < 0 || x > frame.width || y < 0 || y > frame.height) continue;
-      const brightness =
-        spread < 0.1
-          ? sample(luma, x, y)
-          : (sample(luma, x - spread, y - spread) +
-              sample(luma, x + spread, y - spread) +
-              sample(luma, x - spread, y + spread) +
-              sample(luma, x + spread, y + spread)) /
-            4;
+      const x = startX + column * stepX;
+      const y = startY + column * stepY;
+      if (x < 0 || x > width || y < 0 || y > height) continue;
+      let brightness = 0;
+      for (let tap = 0; tap < taps; tap++) {
+        brightness += sample(
+          luma,
+          x + (tap & 1 ? spread : -spread),
+          y + (tap & 2 ? spread : -spread),
+        );
+      }
       // BT.709, in video's 16 to 235 range.
-      const grey = (brightness - 16) * 1.1644;
+      const grey = (brightness / taps - 16) * 1.1644;
       const blue = sample(blues, x / 2, y / 2) - 128;
       const red = sample(reds, x / 2, y / 2) - 128;
       const at = (row * columns + column) * 3;
