@@ -113,7 +113,7 @@ test('changing the password ends the other sessions, and not this one', async ({
   await button(page, 'Save password').click();
   await expect(page.getByRole('alert')).toContainText(/current password/i);
 
-  await field(page, 'Current password').fill(password);
+  await field(page, 'Current password').fill(lifter.password);
   await button(page, 'Save password').click();
   await expect(text(page, 'Password changed')).toBeVisible();
   expect((await account.call('GET', '/records')).status).toBe(401);
