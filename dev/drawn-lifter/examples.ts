@@ -38,6 +38,7 @@ export const FAULTY_SETS = [
     even: 'uneven',
   }),
   faulty('deadlift', {
+    'back-rounding': 'roundedBack',
     'hips-first': 'hipsFirst',
     'bar-close': 'barForward',
     'straight-arms': 'bentArms',

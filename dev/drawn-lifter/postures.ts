@@ -101,7 +101,7 @@ function deadlift({ height, lifting, style, fault }: Moment): Posture {
     wrist: leaned([0, -arm, 0.02], -asin((bar - shoulder) / (arm + BODY.hand))),
     elbowToward: [-1, 0, 0.2],
     lag: -0.13 * fault('uneven') * swell(height),
-    backBulge: 0.07 * fault('roundedBack') * Math.min(1, 2 * down),
+    backBulge: 0.12 * fault('roundedBack') * Math.min(1, 2 * down),
     ...(style === 'sumo' && { halfStance: 0.42, halfKnees: mix(0.26, 0.36, down) }),
   };
 }

@@ -2,7 +2,7 @@ import type { Tracks } from '@midfoot/motion';
 import { alongBar, cameraFor, PLATE_DIAMETER, PLATE_FROM_CENTRE } from './camera';
 import { skeletonAt } from './animation';
 import type { DrawnSet } from './set';
-import type { Skeleton } from './skeleton';
+import { BODY, type Skeleton } from './skeleton';
 import { durationOf } from './timeline';
 
 const PAIRS = ['eye', 'ear', 'shoulder', 'elbow', 'wrist', 'hip', 'knee', 'ankle'] as const;
@@ -28,6 +28,7 @@ export function drawnTracks(set: DrawnSet, samplesPerSec = 15): Tracks {
     poses: samples.map(({ atSec, skeleton }) => ({
       atSec,
       joints: jointsOf(skeleton).map((joint) => ({ ...project(joint), score: 0.8 })),
+      backBow: (skeleton.posture.backBulge ?? 0) / BODY.trunk,
     })),
     plate: showsPlate
       ? {

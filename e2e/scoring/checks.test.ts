@@ -128,6 +128,11 @@ describe('what is not seen', () => {
     expect(barPath).toHaveLength(tracks.plate.centres.length);
   });
 
+  it('a deadlift says so when its back could not be judged', () => {
+    expect(measure({ lift: 'deadlift', view: 'front' }).notAssessed).toContain('back rounding');
+    expect(measure({ lift: 'deadlift' }).notAssessed).not.toContain('back rounding');
+  });
+
   it('a check that needs another view says where to film from', () => {
     expect(checkOf(measure({ lift: 'squat' }), 'knees-cave').howToFilm).toContain('in front');
     expect(checkOf(measure({ lift: 'squat', view: 'front' }), 'balance').howToFilm).toContain(

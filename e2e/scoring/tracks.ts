@@ -23,8 +23,9 @@ export const withJoints = (
   change: (joint: Keypoint & { name: Joint; atSec: number }) => Partial<Keypoint> | false,
 ): Tracks => ({
   ...tracks,
-  poses: tracks.poses.map(({ atSec, joints }) => ({
+  poses: tracks.poses.map(({ atSec, joints, backBow }) => ({
     atSec,
+    backBow,
     joints: joints.map((joint, index) => ({
       ...joint,
       ...change({ ...joint, name: JOINTS[index]!, atSec }),

@@ -78,5 +78,9 @@ export function scoreTracks(tracks: Tracks, liftType: LiftType): Measurement {
     checks: verdicts.map((verdict, index) => findingOf(verdict, points[index] ?? 0, set.view)),
     speedLossPct: speedLossPct(travels),
     ...always,
+    notAssessed: [
+      ...verdicts.flatMap(({ seen, check }) => (seen ? [] : (check.notAssessedAs ?? []))),
+      ...notAssessed,
+    ],
   };
 }

@@ -19,6 +19,7 @@ export interface SeenSet {
   boneCm: BoneLengths;
   platePxPerCm: number;
   poses: Pose[];
+  backBows: Footage['backBows'];
   reps: SeenRep[];
 }
 
@@ -72,6 +73,7 @@ export function seenSet(footage: Footage, liftType: LiftType, reps: Rep[]): Seen
         : 1,
     boneCm,
     platePxPerCm: platePxPerCm(footage),
+    backBows: footage.backBows,
     poses,
     reps: reps.map((rep, index) => ({ ...rep, ...phasesOf(rep, inView[index] ? poses : []) })),
   };

@@ -31,6 +31,8 @@ export interface Footage {
   /** Only joints in plain sight: what technique is judged by. */
   seen: Pose[];
   plateDiameterPx: number;
+  /** From the frames in which the outline of the back was clear. */
+  backBows: { atSec: number; cm: number }[];
 }
 
 function pathThrough(sightings: readonly Sighting[]): (atSec: number) => Keypoint {
@@ -110,5 +112,8 @@ export function footageOf(tracks: Tracks): Footage {
       return joint.score >= CLEAR && inPicture(joint) && !covered ? joint : HIDDEN;
     }),
   }));
-  return { guessed, seen, plateDiameterPx };
+  const backBows = frames.flatMap(({ atSec, backBow }) =>
+    backBow === undefined ? [] : { atSec, cm: backBow * BONES.trunk.cm },
+  );
+  return { guessed, seen, plateDiameterPx, backBows };
 }

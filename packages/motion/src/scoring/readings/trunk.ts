@@ -1,6 +1,7 @@
 import { cmAbove, placeOf, tiltOf, usual, type Figure } from '../body/figures';
 import { acosDegrees } from '../body/geometry';
 import { BONES } from '../body/pose';
+import { timesOf } from '../reps/rep';
 import type { SeenSet } from '../seen-set';
 import { median } from '../series';
 import { beyond, firstSeen, highest, typical, UNSEEN, type Reader } from './reading';
@@ -62,3 +63,16 @@ export const trunkRiseSinceFirstRep: Reader = (rep, set) => {
 
 export const usualHinge = (set: SeenSet) =>
   median(set.reps.map(({ bottom }) => usual(bottom, trunkLean(set))));
+
+const FEWEST_OUTLINES = 3;
+
+/** How far the middle of the back stands out from the line between its ends, around lift-off. */
+export const backBowInPull: Reader = (rep, { backBows }) => {
+  const { startSec, turnSec } = timesOf(rep);
+  const bows = backBows.filter(({ atSec }) => atSec >= startSec - 0.3 && atSec <= turnSec);
+  if (bows.length < FEWEST_OUTLINES) return UNSEEN;
+  return beyond({
+    value: median(bows.map(({ cm }) => cm)),
+    atSec: median(bows.map(({ atSec }) => atSec)),
+  });
+};

@@ -67,7 +67,7 @@ export function isOnTheSpot(rep: Rep, poses: Pose[]): boolean {
   return (
     secondsOf(rep.lifting) >= QUICKEST_LIFT_SEC &&
     confidenceDuring(rep, poses) >= LEAST_CONFIDENCE &&
-    ![bottom, top].some(looms) &&
+    (![bottom, top].some(looms) || (rep.lowering !== null && isRooted(rep, poses))) &&
     ![turning, wayUpFrom(0.1, 0.9)].some(walks)
   );
 }

@@ -11,7 +11,7 @@ import {
   type Figure,
 } from '../body/figures';
 import type { Part } from '../body/pose';
-import { least, most } from '../series';
+import { least, most, spread } from '../series';
 import type { Phases } from './rep';
 import {
   carriesWeight,
@@ -75,7 +75,7 @@ const deadlift: LiftPattern = {
   startsAtTop: false,
   couldBe: (rep) =>
     usual(rep.top, thighRise) > 22 &&
-    gain({ ...rep, top: rep.wayUpFrom(0.5, 1) }, above('shoulder', 'knee')) > 11 &&
+    spread(rep.wayUp.map(above('shoulder', 'knee'))) > 12 &&
     usual(rep.wayUpFrom(0, 0.5), thighRise) > -5 &&
     !(usual(rep.wayUpFrom(0, 0.7), handRise) > -28) &&
     !(usual(rep.bottom, above('wrist', 'knee')) > 22),

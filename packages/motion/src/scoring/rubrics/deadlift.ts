@@ -1,13 +1,58 @@
 import { elbowAngleInPull } from '../readings/arms';
 import { dipOnWayUp, pullBarDrift } from '../readings/bar';
 import { bodyAngleAtTop } from '../readings/legs';
-import { hipsAheadOfShoulders, leanBackAtTop } from '../readings/trunk';
+import { backBowInPull, hipsAheadOfShoulders, leanBackAtTop } from '../readings/trunk';
 import { BELT, consistency, drill, evenHands } from './common';
 import { ANY_VIEW, SIDE_ON, SIDE_OR_ANGLED, type Rubric } from './rubric';
 
 // Not faults: sumo, high or low hips at the start, a slow pull, a fast lowering, a Romanian.
 export const deadlift: Rubric = {
   checks: [
+    {
+      id: 'back-rounding',
+      title: 'Back outline',
+      views: SIDE_ON,
+      joints: ['shoulder', 'hip'],
+      figure: 'Bow in the outline of the back',
+      unit: 'cm',
+      read: backBowInPull,
+      limit: 4,
+      major: 7,
+      weight: 30,
+      unseen: {
+        finding: 'The outline of your back did not stand out from the background.',
+        howToFilm:
+          'Film from the side against a plain wall, in a fitted top of a different colour.',
+      },
+      notAssessedAs: 'back rounding',
+      good: 'The outline of your back showed no marked rounding. An outline cannot show the spine itself.',
+      fault: 'Your back was plainly rounded as the bar left the floor',
+      why: 'Some strong lifters round the upper back on purpose, but an outline cannot tell that from a lower back giving way.',
+      fix: {
+        beginner:
+          'Go lighter or raise the bar on blocks, and lift your chest until your back is long before you pull.',
+        intermediate:
+          'Brace and set your back against the bar, and end the set when it starts to give.',
+        advanced:
+          'Check in the replay that the curve sits high and does not grow once the bar moves.',
+      },
+      cue: 'Long back, proud chest',
+      correctives: [
+        drill(
+          'Romanian Deadlift',
+          3,
+          '8',
+          'Teaches you to bend at the hips with the back held still.',
+        ),
+        drill('Back Extension', 3, '12', 'Strengthens the muscles that hold the back in place.'),
+      ],
+      gear: BELT,
+      risk: {
+        level: 'high',
+        concern:
+          'If the rounding is in the lower back, it shifts load from muscle to discs and ligaments.',
+      },
+    },
     {
       id: 'hips-first',
       title: 'Hips and chest together',
@@ -193,5 +238,5 @@ export const deadlift: Rubric = {
     ),
   ],
   cues: ['Brace and set your back before each pull', 'Pull the slack out of the bar'],
-  notAssessed: ['back rounding', 'bracing', 'grip'],
+  notAssessed: ['the position of the spine itself', 'bracing', 'grip'],
 };

@@ -38,6 +38,8 @@ export interface Check {
   appliesTo?: (set: Parameters<Reader>[1]) => boolean;
   /** Why it may go unseen and what to do then, where that is not a hidden joint. */
   unseen?: { finding: string; howToFilm: string };
+  /** For a fault that lifters fear: its name in the list of what was not assessed, when unseen. */
+  notAssessedAs?: string;
 
   /** The finding when it passes. */
   good: string;
