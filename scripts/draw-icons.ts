@@ -1,7 +1,7 @@
 // Draws the app's icon, splash and favicon from its mark.
 import { join } from 'node:path';
 import sharp from 'sharp';
-import { MARK } from '../apps/mobile/src/theme/mark';
+import { MARK } from '@midfoot/shared';
 import { darkPalette, lightPalette } from '../apps/mobile/src/theme/palette';
 
 const PICTURES = [

@@ -1,3 +1,4 @@
+export * from './brand';
 export * from './catalogue';
 export * from './chat';
 export * from './challenges';

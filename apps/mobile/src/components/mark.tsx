@@ -1,6 +1,6 @@
+import { MARK } from '@midfoot/shared';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 import { usePalette } from '@/theme';
-import { MARK } from '@/theme/mark';
 import { Inline } from './layout';
 import { Text } from './text';
 

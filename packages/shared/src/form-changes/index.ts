@@ -1,2 +1,3 @@
 export * from './analysis-facts';
 export * from './compare-measurements';
+export * from './describe-analysis';

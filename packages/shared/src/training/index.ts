@@ -2,6 +2,7 @@ export * from './badges';
 export * from './body';
 export * from './cardio';
 export * from './form-scores';
+export * from './lift-gain';
 export * from './lift-history';
 export * from './lifts';
 export * from './muscles';

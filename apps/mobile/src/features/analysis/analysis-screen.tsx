@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import { clipUploads } from '@/features/form-check/clip-uploads';
-import { useUploads } from '@/features/media/upload-queue';
+import { useDrafts } from '@/features/media/draft-queue';
 import { NotFoundScreen } from '@/features/shell/not-found-screen';
 import { useRecord } from '@/sync';
 import { AnalysisDetail } from './analysis-detail';
@@ -10,7 +10,7 @@ import { PendingAnalysis, UploadingAnalysis } from './pending-analysis';
 export function AnalysisScreen() {
   const { id, at } = useLocalSearchParams<{ id: string; at?: string }>();
   const analysis = useRecord('formAnalysis', id);
-  const upload = useUploads(clipUploads).find((draft) => draft.id === id);
+  const upload = useDrafts(clipUploads).find((draft) => draft.id === id);
 
   if (!analysis) {
     return upload ? <UploadingAnalysis upload={upload} /> : <NotFoundScreen what="form check" />;

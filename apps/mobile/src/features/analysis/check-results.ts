@@ -1,4 +1,4 @@
-import { formatNumber, type CheckEvidence, type CheckResult } from '@midfoot/shared';
+import type { CheckResult } from '@midfoot/shared';
 import type { IconName } from '@/components';
 import type { StateTone } from '@/theme';
 
@@ -8,7 +8,3 @@ export const RESULTS = {
   major: { label: 'Major', tone: 'bad', icon: 'warning' },
   'not-seen': { label: 'Not seen', tone: undefined, icon: 'eye-off-outline' },
 } satisfies Record<CheckResult, { label: string; tone?: StateTone; icon: IconName }>;
-
-/** "152°", "12%" or "8 cm". */
-export const figureOf = ({ value, unit }: CheckEvidence) =>
-  formatNumber(value, 2) + (/^\w/.test(unit) ? ` ${unit}` : unit);

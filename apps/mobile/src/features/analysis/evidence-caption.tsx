@@ -1,8 +1,8 @@
-import type { CheckEvidence, MeasuredCheck } from '@midfoot/shared';
+import { figureOf, type CheckEvidence, type MeasuredCheck } from '@midfoot/shared';
 import { StyleSheet } from 'react-native';
 import { Column, Inline, Text } from '@/components';
 import { space } from '@/theme';
-import { figureOf, RESULTS } from './check-results';
+import { RESULTS } from './check-results';
 
 /** The figure that was measured in the frame on screen, against what passes. */
 export function EvidenceCaption({

@@ -1,6 +1,6 @@
-import { countOf, faultsOf, type MeasuredCheck, type Measurement } from '@midfoot/shared';
+import { countOf, faultsOf, figureOf, type MeasuredCheck, type Measurement } from '@midfoot/shared';
 import { Icon, Row, Rows, Section, Text } from '@/components';
-import { figureOf, RESULTS } from './check-results';
+import { RESULTS } from './check-results';
 
 /** Checks that one change of filming would bring into view share a row. */
 function byRemedy(checks: MeasuredCheck[]) {

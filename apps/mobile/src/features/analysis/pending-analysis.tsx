@@ -1,18 +1,17 @@
-import { LIFT_LABELS, type FormAnalysis } from '@midfoot/shared';
+import { describeFilmedSet, LIFT_LABELS, type FormAnalysis } from '@midfoot/shared';
 import { router } from 'expo-router';
 import { NEEDS_CONNECTION } from '@/api';
 import { Banner, Button, goBack, IconButton, OfflineBanner, Screen, Text } from '@/components';
 import { clipUploads, type ClipDetails } from '@/features/form-check/clip-uploads';
-import { describeSet } from '@/features/form-check/describe-analysis';
 import { DeleteButton } from '@/features/media/delete-button';
-import { useUploadShare, type Upload } from '@/features/media/upload-queue';
+import { useUploadShare, type Draft } from '@/features/media/draft-queue';
 import { confirmDiscardDraft } from '@/features/media/upload-row';
 import { useOnline } from '@/platform/network';
 import { useUnits } from '@/sync';
 import { StatusCard } from './status-card';
 
 /** A clip that is still on this device. */
-export function UploadingAnalysis({ upload }: { upload: Upload<ClipDetails> }) {
+export function UploadingAnalysis({ upload }: { upload: Draft<ClipDetails> }) {
   const { id, details, problem = NEEDS_CONNECTION, refused } = upload;
   const units = useUnits();
   const share = useUploadShare(id);
@@ -61,7 +60,7 @@ export function UploadingAnalysis({ upload }: { upload: Upload<ClipDetails> }) {
       )}
       <StatusCard
         status="uploading"
-        set={describeSet(details, units)}
+        set={describeFilmedSet(details, units)}
         share={share}
         stalled={stalled}
       />
@@ -83,7 +82,11 @@ export function PendingAnalysis({ analysis }: { analysis: FormAnalysis }) {
       actions={<DeleteButton type="formAnalysis" id={analysis.id} />}
     >
       <OfflineBanner message="Your clip has arrived. Its score shows when you are back online." />
-      <StatusCard status={analysis.status} set={describeSet(analysis, units)} stalled={!online} />
+      <StatusCard
+        status={analysis.status}
+        set={describeFilmedSet(analysis, units)}
+        stalled={!online}
+      />
       <Aside text="No need to wait here. Midfoot tells you when the score is in." />
     </Screen>
   );

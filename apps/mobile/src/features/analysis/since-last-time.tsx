@@ -1,6 +1,8 @@
 import {
   compareMeasurements,
   describeDay,
+  describeScore,
+  describeFilmedSet,
   dotted,
   formatChange,
   isSameLift,
@@ -9,7 +11,6 @@ import {
 import { Row, Rows, Section, Text } from '@/components';
 import { CheckChangeRow } from '@/features/compare/check-changes';
 import { openCompare } from '@/features/compare/pair';
-import { describeScore, describeSet } from '@/features/form-check/describe-analysis';
 import { useToday } from '@/platform/today';
 import { useRecords, useUnits } from '@/sync';
 
@@ -30,7 +31,7 @@ export function SinceLastTime({ analysis }: { analysis: FormAnalysis }) {
       <Rows>
         <Row
           title={`Last time: ${describeScore(previous)}`}
-          detail={dotted(describeDay(previous.date, today), describeSet(previous, units))}
+          detail={dotted(describeDay(previous.date, today), describeFilmedSet(previous, units))}
           value={
             scoreChange ? (
               <Text kind="heading" tone={scoreChange > 0 ? 'good' : 'caution'}>

@@ -1,8 +1,16 @@
-import { capitalize, describeDay, dotted, scoreBand, type FormAnalysis } from '@midfoot/shared';
+import {
+  AI_ESTIMATE,
+  capitalize,
+  describeDay,
+  describeFilmedSet,
+  dotted,
+  isEstimated,
+  scoreBand,
+  type FormAnalysis,
+} from '@midfoot/shared';
 import { useState } from 'react';
 import { Card, Column, Inline, Tag, Text } from '@/components';
 import { CoachProse } from '@/features/coach';
-import { AI_ESTIMATE, describeSet, isEstimated } from '@/features/form-check/describe-analysis';
 import { ScoreGauge, scoreTone } from '@/features/form-check/score-gauge';
 import { useToday } from '@/platform/today';
 import { useUnits } from '@/sync';
@@ -39,7 +47,9 @@ export function Verdict({ analysis }: { analysis: FormAnalysis }) {
               tone={riskLevel === 'low' ? undefined : RISKS[riskLevel].tone}
             />
           </Inline>
-          <Text tone="soft">{dotted(describeSet(analysis, units), describeDay(date, today))}</Text>
+          <Text tone="soft">
+            {dotted(describeFilmedSet(analysis, units), describeDay(date, today))}
+          </Text>
           <Voiceover analysis={analysis} onRead={() => setShowsText(true)} />
         </Column>
       </Inline>

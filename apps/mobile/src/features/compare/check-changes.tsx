@@ -1,13 +1,14 @@
 import {
   compareMeasurements,
   dotted,
+  figureOf,
   isSameLift,
   listOf,
   type CheckChange,
   type FormAnalysis,
 } from '@midfoot/shared';
 import { Row, Rows, Section, Tag, Text } from '@/components';
-import { figureOf, RESULTS } from '@/features/analysis/check-results';
+import { RESULTS } from '@/features/analysis/check-results';
 
 const TRENDS = {
   improved: { label: 'Improved', tone: 'good', icon: 'arrow-up' },

@@ -1,5 +1,7 @@
 import {
   describeDay,
+  describeScore,
+  describeFilmedSet,
   dotted,
   formatChange,
   LIFT_LABELS,
@@ -9,7 +11,6 @@ import {
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Column, IconButton, Inline, Row, Rows, Text } from '@/components';
-import { describeScore, describeSet } from '@/features/form-check/describe-analysis';
 import { PictureLabel } from '@/features/media/picture-label';
 import { usePlayback } from '@/features/replay/playback';
 import { Stage } from '@/features/replay/stage';
@@ -52,7 +53,7 @@ export function VideoPair({ pair }: { pair: Pair<FormAnalysis> }) {
             key={side}
             action={`Change ${side} video`}
             title={describeDay(pair[side].date, today)}
-            detail={dotted(LIFT_LABELS[pair[side].liftType], describeSet(pair[side], units))}
+            detail={dotted(LIFT_LABELS[pair[side].liftType], describeFilmedSet(pair[side], units))}
             onPress={() => pair.change(side)}
           />
         ))}

@@ -1,7 +1,10 @@
 import {
+  AI_ESTIMATE,
   describeDay,
+  describeFilmedSet,
   dotted,
   faultsOf,
+  isEstimated,
   LIFT_LABELS,
   NO_LIFT_DETECTED,
   type FormAnalysis,
@@ -12,7 +15,6 @@ import { StoredPicture } from '@/features/media/picture';
 import { useToday } from '@/platform/today';
 import { useUnits } from '@/sync';
 import { space } from '@/theme';
-import { AI_ESTIMATE, describeSet, isEstimated } from './describe-analysis';
 import { ScoreGauge } from './score-gauge';
 
 function headline(analysis: FormAnalysis): string | undefined {
@@ -40,7 +42,7 @@ export function AnalysisRow({
 }) {
   const units = useUnits();
   const today = useToday();
-  const unbrokenSet = describeSet(analysis, units)?.replaceAll(' ', '\u00A0');
+  const unbrokenSet = describeFilmedSet(analysis, units)?.replaceAll(' ', '\u00A0');
   const note = headline(analysis);
   return (
     <Card onPress={onPress} style={styles.card}>

@@ -1,7 +1,7 @@
 import { LIFT_LABELS } from '@midfoot/shared';
 import { router } from 'expo-router';
 import { Button, Column, EmptyState, IconButton, List, OfflineBanner, Screen } from '@/components';
-import { useUploads } from '@/features/media/upload-queue';
+import { useDrafts } from '@/features/media/draft-queue';
 import { UploadRow } from '@/features/media/upload-row';
 import { useOnline } from '@/platform/network';
 import { useRecords } from '@/sync';
@@ -13,7 +13,7 @@ const startNew = () => router.push('/analysis/new');
 export function FormCheckScreen() {
   const online = useOnline();
   const analyses = useRecords('formAnalysis');
-  const uploads = useUploads(clipUploads);
+  const uploads = useDrafts(clipUploads);
   const isEmpty = analyses.length + uploads.length === 0;
   const canCompare = analyses.filter(({ status }) => status === 'done').length > 1;
   const offline = (

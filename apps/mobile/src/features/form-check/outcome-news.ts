@@ -1,11 +1,10 @@
-import { isPending, LIFT_LABELS, type LiftType } from '@midfoot/shared';
+import { describeScore, isPending, LIFT_LABELS, type LiftType } from '@midfoot/shared';
 import { router } from 'expo-router';
 import { toast } from '@/components';
 import { haptic } from '@/platform/haptics';
 import { useOnline } from '@/platform/network';
 import { getRecord, getRecords, useAccountData } from '@/sync';
 import { clipUploads } from './clip-uploads';
-import { describeScore } from './describe-analysis';
 
 const GOOD_NEWS = { icon: 'checkmark-circle', tone: 'good' } as const;
 const BAD_NEWS = { icon: 'alert-circle', tone: 'bad' } as const;

@@ -12,7 +12,8 @@ import {
   Text,
 } from '@/components';
 import { space } from '@/theme';
-import { useUploadShare, type Upload, type UploadQueue } from './upload-queue';
+import { useUploadShare, type Draft } from './draft-queue';
+import type { UploadQueue } from './upload-queue';
 
 export const confirmDiscardDraft = () =>
   confirm({
@@ -24,7 +25,7 @@ export const confirmDiscardDraft = () =>
 
 interface UploadRowProps<Details> {
   title: string;
-  upload: Upload<Details>;
+  upload: Draft<Details>;
   queue: UploadQueue<Details>;
 }
 

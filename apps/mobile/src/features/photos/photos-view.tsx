@@ -2,7 +2,7 @@ import type { PhotoPose } from '@midfoot/shared';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { Button, Chips, Column, EmptyState, Scroll } from '@/components';
-import { useUploads } from '@/features/media/upload-queue';
+import { useDrafts } from '@/features/media/draft-queue';
 import { UploadRow } from '@/features/media/upload-row';
 import { PairButtons } from './pair-buttons';
 import { PhotoGrid } from './photo-grid';
@@ -15,7 +15,7 @@ const FILTERS = [{ value: 'all', label: 'All' } as const, ...POSES];
 
 export function PhotosView() {
   const photos = usePhotos();
-  const uploads = useUploads(photoUploads);
+  const uploads = useDrafts(photoUploads);
   const [filter, setFilter] = useState<Filter>('all');
   const shown = filter === 'all' ? photos : photos.filter(({ pose }) => pose === filter);
   const add = { label: 'Add photo', onPress: () => router.push(`/photo/new?pose=${filter}`) };

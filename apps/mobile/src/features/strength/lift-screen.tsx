@@ -1,6 +1,7 @@
 import {
   countOf,
   describeDay,
+  gainSince,
   liftKey,
   weight,
   type LiftHistory,
@@ -31,13 +32,12 @@ import { useUnits } from '@/sync';
 import { useLiftHistories } from './lift-histories';
 import { loadAndReps } from './lift-row';
 
-function LiftTrend({ lift: { name, sessions, best, heaviestSingle } }: { lift: LiftHistory }) {
+function LiftTrend({ lift }: { lift: LiftHistory }) {
+  const { name, sessions, best, heaviestSingle } = lift;
   const units = useUnits();
   const today = useToday();
   const range = useRange(sessions);
   const series = sessions.map((session) => ({ ...session, value: session.est1RM }));
-  const records = sessions.filter((session) => session.isRecord);
-  const bestBefore = records.filter((record) => record.date < range.from).at(-1) ?? records[0];
 
   return (
     <Column gap="lg">
@@ -60,10 +60,7 @@ function LiftTrend({ lift: { name, sessions, best, heaviestSingle } }: { lift: L
           label="Heaviest single"
           {...(heaviestSingle ? weight.figure(heaviestSingle.weightKg, units) : NO_FIGURE)}
         />
-        <Stat
-          label="Gain in this range"
-          {...weight.change(best.est1RM - (bestBefore ?? best).est1RM, units)}
-        />
+        <Stat label="Gain in this range" {...weight.change(gainSince(lift, range.from), units)} />
       </Stats>
     </Column>
   );

@@ -1,4 +1,5 @@
-import { countOf, weight, type FormAnalysis, type Units } from '@midfoot/shared';
+import type { CheckEvidence, FormAnalysis, Units } from '../contracts';
+import { countOf, formatNumber, weight } from '../units';
 
 export const AI_ESTIMATE = 'AI estimate';
 
@@ -9,7 +10,7 @@ export const describeScore = (analysis: FormAnalysis) =>
   `${analysis.score}${isEstimated(analysis) ? ` (${AI_ESTIMATE})` : ''}`;
 
 /** "100 kg × 3", or as much of that as is known. The lifter's own rep count comes first. */
-export function describeSet(
+export function describeFilmedSet(
   { loadKg, reps, measurement }: Pick<FormAnalysis, 'loadKg' | 'reps' | 'measurement'>,
   units: Units,
 ): string | undefined {
@@ -18,3 +19,7 @@ export function describeSet(
   const load = weight.format(loadKg, units);
   return count === undefined ? load : `${load} × ${count}`;
 }
+
+/** "152°", "12%" or "8 cm". */
+export const figureOf = ({ value, unit }: CheckEvidence) =>
+  formatNumber(value, 2) + (/^\w/.test(unit) ? ` ${unit}` : unit);
