@@ -8,6 +8,7 @@ export * from './planning';
 export * from './profile';
 export * from './progress';
 export * from './records';
+export * from './report';
 export * from './rewards';
 export * from './training-log';
 export * from './video-limits';

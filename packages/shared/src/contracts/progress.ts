@@ -31,14 +31,6 @@ export const progressPhotoSchema = recordSchema({
 });
 export type ProgressPhoto = z.infer<typeof progressPhotoSchema>;
 
-export const reportSchema = recordSchema({
-  fromDate: daySchema,
-  toDate: daySchema,
-  pdfPath: mediaPathSchema,
-  createdAt: instantSchema,
-});
-export type Report = z.infer<typeof reportSchema>;
-
 /** The answer to `POST /media`. A photo also gets a thumbnail. */
 export interface StoredMedia {
   path: string;

@@ -3,7 +3,8 @@ import type { FormAnalysis } from './analysis';
 import type { ChatMessage, Comparison } from './coaching';
 import { planSchema, scheduleDaySchema, warmupRoutineSchema } from './planning';
 import { preferencesSchema, profileSchema } from './profile';
-import { goalSchema, progressPhotoSchema, reportSchema } from './progress';
+import { goalSchema, progressPhotoSchema } from './progress';
+import { reportSchema } from './report';
 import type { Badge, PersonalRecord, PointEvent } from './rewards';
 import {
   bodyEntrySchema,

@@ -42,3 +42,10 @@ export function formatMinutes(totalMinutes: number): string {
   const hours = `${Math.floor(whole / 60)} h`;
   return whole % 60 ? `${hours} ${whole % 60} min` : hours;
 }
+
+/** "3 Feb – 4 Mar 2027". The year is written once where both days share it. */
+export function formatDayRange(from: string, to: string): string {
+  if (from === to) return formatDay(to);
+  const sameYear = from.slice(0, 4) === to.slice(0, 4);
+  return `${formatDay(from, sameYear ? 'd MMM' : undefined)} – ${formatDay(to)}`;
+}
