@@ -21,6 +21,7 @@ import { serveWebApp } from './http/web-app';
 import { LOG, type Log } from './log';
 import { MediaModule } from './media/media.module';
 import { RecordsModule } from './records/records.module';
+import { ReportsModule } from './reports/reports.module';
 import { RewardsModule } from './rewards/rewards.module';
 
 @Module({
@@ -35,6 +36,7 @@ import { RewardsModule } from './rewards/rewards.module';
     HealthModule,
     MediaModule,
     RecordsModule,
+    ReportsModule,
     RewardsModule,
   ],
 })

@@ -5,6 +5,7 @@ export const CONTENT_TYPES = {
   pdf: 'application/pdf',
   mp3: 'audio/mpeg',
   json: 'application/json',
+  txt: 'text/plain; charset=utf-8',
 } as const;
 
 /** Also the extension of a stored file's path. */
