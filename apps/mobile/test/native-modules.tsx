@@ -11,6 +11,7 @@ jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock'),
 );
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
+jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 jest.mock('@shopify/flash-list', () => ({ FlashList: require('react-native').FlatList }));
 jest.mock('expo-crypto', () => ({ getRandomBytes: require('node:crypto').randomBytes }));
 jest.mock('expo-secure-store', () => {

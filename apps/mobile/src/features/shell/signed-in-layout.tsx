@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import { View } from 'react-native';
 import { FormCheckWatcher } from '@/features/form-check/form-check-watcher';
+import { ReportSaver } from '@/features/report/report-saver';
 import { BadgeAnnouncer } from '@/features/rewards/badge-announcer';
 import { FirstDownloadScreen } from '@/features/account/first-download-screen';
 import { useReducedMotion } from '@/platform/reduced-motion';
@@ -23,6 +24,7 @@ export function SignedInLayout() {
         <StorageAlert />
         <BadgeAnnouncer />
         <FormCheckWatcher />
+        <ReportSaver />
       </View>
     </View>
   );
