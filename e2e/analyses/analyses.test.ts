@@ -255,5 +255,17 @@ test("one lifter's long queue is limited, and does not hold up another's clip", 
   await jobsEnded();
   const loads = ai.analyzeLift.mock.calls.map(([{ lift }]) => lift.loadKg);
   expect(loads).toHaveLength(21);
-  expect(loads.slice(0, 5)).toContain(60);
+  expect(loads.slice(0, 3)).toContain(60);
+});
+
+test('reviews that hang do not hold up the clips behind them', async () => {
+  const releases = [];
+  for (let hung = 0; hung < 4; hung++) {
+    const [release] = await Promise.all([holdNext(ai.analyzeLift), submit()]);
+    releases.push(release);
+  }
+  ai.analyzeLift.mockRejectedValue(new AiError('busy'));
+  for (const release of releases) release();
+  await jobsEnded();
+  expect(measure).toHaveBeenCalledTimes(4);
 });

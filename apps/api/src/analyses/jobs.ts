@@ -15,17 +15,17 @@ const UNTIL_SETTLED = { retryLimit: 1_000_000, retryDelay: 1 };
 export const ANALYSIS_LIMIT_SEC = 120;
 export const PLAYBACK_LIMIT_SEC = 600;
 
-/** Of each kind, in one worker. They take turns at the processor, and overlap waits on the AI. */
-export const JOBS_AT_ONCE = 3;
+/** In one worker. Their playback copies take turns, and their voiceovers need not wait for those. */
+export const FINISHING_AT_ONCE = 3;
 
 export const ANALYZE = defineJob<RunKey>({
   name: 'analyze',
-  expireInSeconds: JOBS_AT_ONCE * ANALYSIS_LIMIT_SEC + 10,
+  expireInSeconds: ANALYSIS_LIMIT_SEC + 10,
   ...UNTIL_SETTLED,
 });
 
 export const FINISH_MEDIA = defineJob<RunKey>({
   name: 'finish-media',
-  expireInSeconds: JOBS_AT_ONCE * PLAYBACK_LIMIT_SEC + 10,
+  expireInSeconds: FINISHING_AT_ONCE * PLAYBACK_LIMIT_SEC + 10,
   ...UNTIL_SETTLED,
 });

@@ -15,6 +15,8 @@ export interface JobContext {
   signal: AbortSignal;
   /** Counts this try too. */
   tries: number;
+  /** Lets the next job start, once all that is left of this one is waiting. */
+  makeWay(): Promise<void>;
 }
 
 export type JobHandler<Data> = (data: Data, context: JobContext) => Promise<void>;

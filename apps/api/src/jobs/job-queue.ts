@@ -33,7 +33,8 @@ const policyOf = ({ expireInSeconds, retryLimit, retryDelay = 0 }: JobKind<objec
 export class JobQueue implements OnModuleInit, BeforeApplicationShutdown {
   private readonly boss: PgBoss;
   private readonly shutdown = new AbortController();
-  private readonly workerIds = new Map<string, string[]>();
+  /** The queue of each pg-boss worker that is still taking jobs, by its id. */
+  private readonly takers = new Map<string, string>();
   private listening?: Promise<void>;
 
   constructor(
@@ -88,16 +89,7 @@ export class JobQueue implements OnModuleInit, BeforeApplicationShutdown {
     concurrency: number,
     handle: JobHandler<Data & { userId: string }>,
   ): Promise<void> {
-    const workers = Array.from({ length: concurrency }, () =>
-      this.boss.work<Data & { userId: string }>(
-        kind.name,
-        { includeMetadata: true },
-        async (jobs) => {
-          for (const job of jobs) await this.run(job, handle);
-        },
-      ),
-    );
-    this.workerIds.set(kind.name, await Promise.all(workers));
+    for (let count = 0; count < concurrency; count++) await this.addTaker(kind.name, handle);
     this.listening ??= listenForJobs(
       this.settings.databaseUrl,
       (queue) => this.wake(queue),
@@ -111,7 +103,28 @@ export class JobQueue implements OnModuleInit, BeforeApplicationShutdown {
     await this.work(kind, 1, handle);
   }
 
-  private async run<Data>(job: PgBoss.JobWithMetadata<Data>, handle: JobHandler<Data>) {
+  private async addTaker<Data>(queue: string, handle: JobHandler<Data>): Promise<void> {
+    // A stopped pg-boss worker still sees its job to the end.
+    const makeWay = async () => {
+      if (!this.takers.delete(id)) return;
+      await this.boss.offWork({ id });
+      if (!this.shutdown.signal.aborted) await this.addTaker(queue, handle);
+    };
+    const id: string = await this.boss.work<Data>(
+      queue,
+      { includeMetadata: true },
+      async (jobs) => {
+        for (const job of jobs) await this.run(job, handle, makeWay);
+      },
+    );
+    this.takers.set(id, queue);
+  }
+
+  private async run<Data>(
+    job: PgBoss.JobWithMetadata<Data>,
+    handle: JobHandler<Data>,
+    makeWay: () => Promise<void>,
+  ) {
     const { signal } = this.shutdown;
     const renew = () =>
       this.db.execute(renewLease(job)).then(
@@ -121,7 +134,7 @@ export class JobQueue implements OnModuleInit, BeforeApplicationShutdown {
     const heartbeat = setInterval(renew, HEARTBEAT_MS);
     try {
       await renew();
-      await handle(job.data, { signal, tries: job.retryCount + 1 });
+      await handle(job.data, { signal, tries: job.retryCount + 1, makeWay });
     } catch (err) {
       if (isSessionRefused(err)) return;
       if (!signal.aborted) this.log.error({ err, queue: job.name }, 'Job failed');
@@ -137,6 +150,6 @@ export class JobQueue implements OnModuleInit, BeforeApplicationShutdown {
   }
 
   private wake(queue: string): void {
-    for (const id of this.workerIds.get(queue) ?? []) this.boss.notifyWorker(id);
+    for (const [id, taken] of this.takers) if (taken === queue) this.boss.notifyWorker(id);
   }
 }

@@ -9,7 +9,7 @@ import { JobQueue } from '../../jobs/job-queue';
 import { MediaModule } from '../../media/media.module';
 import { RecordsModule } from '../../records/records.module';
 import { SETTINGS, type Settings } from '../../settings';
-import { ANALYZE, FINISH_MEDIA, JOBS_AT_ONCE } from '../jobs';
+import { ANALYZE, FINISH_MEDIA, FINISHING_AT_ONCE } from '../jobs';
 import { Analyzer, MOTION_ENGINE } from './analyzer';
 import { MediaFinisher } from './media-finisher';
 import { Runs } from './runs';
@@ -34,8 +34,11 @@ export class AnalysisWorkerModule implements OnApplicationBootstrap, OnApplicati
   ) {}
 
   async onApplicationBootstrap(): Promise<void> {
-    await this.jobs.work(ANALYZE, JOBS_AT_ONCE, (run, job) => this.analyzer.analyze(run, job));
-    await this.jobs.work(FINISH_MEDIA, JOBS_AT_ONCE, (run, job) => this.finisher.finish(run, job));
+    // One clip takes every core to measure.
+    await this.jobs.work(ANALYZE, 1, (run, job) => this.analyzer.analyze(run, job));
+    await this.jobs.work(FINISH_MEDIA, FINISHING_AT_ONCE, (run, job) =>
+      this.finisher.finish(run, job),
+    );
   }
 
   async onApplicationShutdown(): Promise<void> {

@@ -1,7 +1,6 @@
 import { adviseLifter, type MotionEngine } from '@midfoot/motion';
 import { isPending, type FormAnalysis, type Measurement } from '@midfoot/shared';
 import { Inject, Injectable } from '@nestjs/common';
-import pLimit from 'p-limit';
 import { AI_CLIENT, type AiClient, type Picture } from '../../ai';
 import type { JobContext } from '../../jobs/job-kind';
 import { LOG, type Log } from '../../log';
@@ -25,8 +24,6 @@ interface Measured {
 /** Takes an analysis from `queued` to `done` or `failed`. */
 @Injectable()
 export class Analyzer {
-  private readonly turns = pLimit(1);
-
   constructor(
     @Inject(Runs) private readonly runs: Runs,
     @Inject(MediaLibrary) private readonly media: MediaLibrary,
@@ -35,14 +32,13 @@ export class Analyzer {
     @Inject(LOG) private readonly log: Log,
   ) {}
 
-  async analyze(run: Run, { signal: shutdown, tries }: JobContext): Promise<void> {
+  async analyze(run: Run, { signal: shutdown, tries, makeWay }: JobContext): Promise<void> {
     if (tries > MOST_TRIES) return this.fail(run, GIVEN_UP);
 
-    const endTurn = await this.waitForTurn();
     try {
       await withinLimit(ANALYSIS_LIMIT_SEC, shutdown, async (signal) => {
         const measured = await this.measure(run, signal);
-        endTurn();
+        await makeWay();
         if (measured) await this.review(run, measured, signal);
       });
     } catch (err) {
@@ -50,14 +46,7 @@ export class Analyzer {
       if (!reason) throw err;
       this.log.warn({ err }, 'An analysis failed');
       await this.fail(run, reason);
-    } finally {
-      endTurn();
     }
-  }
-
-  /** One clip takes every core to measure. Its time limit starts only with its turn. */
-  private waitForTurn(): Promise<() => void> {
-    return new Promise((begin) => this.turns(() => new Promise<void>((end) => begin(end))));
   }
 
   private async measure(run: Run, signal: AbortSignal): Promise<Measured | undefined> {

@@ -27,11 +27,11 @@ export class MediaFinisher {
     @Inject(LOG) private readonly log: Log,
   ) {}
 
-  async finish(run: Run, { signal: shutdown, tries }: JobContext): Promise<void> {
+  async finish(run: Run, { signal: shutdown, tries, makeWay }: JobContext): Promise<void> {
     const analysis = await this.runs.read(run, awaitsMedia);
     if (analysis && tries <= MOST_TRIES) {
       const steps = await Promise.allSettled([
-        analysis.playbackPath ?? this.addPlaybackCopy(run, analysis, shutdown),
+        analysis.playbackPath ?? this.addPlaybackCopy(run, analysis, shutdown).finally(makeWay),
         analysis.voiceoverPath ?? this.addVoiceover(run, analysis, shutdown),
       ]);
       for (const { reason: err } of steps.filter((step) => step.status === 'rejected')) {
