@@ -6,6 +6,7 @@ import { afterAll, afterEach, beforeAll, beforeEach, describe, expect, test, vi 
 import { MOTION_ENGINE } from '../../apps/api/src/analyses/worker/analyzer';
 import { drawnClip, emptyRoomClip } from '../../dev/drawn-lifter';
 import { standInAi } from '../../dev/stand-in';
+import { storeAsServer } from '../api/store-as-server';
 import { startTestServer } from '../support';
 import { MP3 } from '../support/loopback-provider';
 
@@ -139,7 +140,10 @@ describe('a finished analysis', () => {
 
   test('can be run again as another lift, which is estimated, and still earns once', async () => {
     const first = await outcomeOf(await submit());
+    const comparison = { id: 'as-squats', kind: 'video', leftId: 'earlier', rightId: first.id };
+    await storeAsServer(server, lifter, 'comparison', comparison);
     expect(await retry(first, { liftType: 'other' })).toMatchObject({ status: 'queued', cues: [] });
+    expect(await lifter.list('comparison')).toEqual([]);
     expect(await outcomeOf(first)).toMatchObject({
       status: 'done',
       liftType: 'other',

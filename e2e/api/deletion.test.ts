@@ -73,6 +73,7 @@ async function breakTable(table) {
 }
 
 test.each([
+  ['the count of AI requests', () => breakTable('ai_usage')],
   ['the list of media', () => breakTable('media')],
   ['the records', () => breakTable('records')],
   ['the stored files', () => breakMethod(MEDIA_STORE, 'removeFolder')],
@@ -90,9 +91,9 @@ test.each([
     });
     await nextTry();
     await expectLockedOut(lifter);
-    expect(await tracesOf(lifter)).toContainEqual(
-      expect.objectContaining({ table: 'public.users' }),
-    );
+    const tables = (await rowsMentioning(server, lifter)).map(({ table }) => table);
+    expect(tables).toContain('public.users');
+    expect(tables).not.toContain('public.challenge_entries');
 
     await repair();
     await nextTry();

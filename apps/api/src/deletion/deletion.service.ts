@@ -1,6 +1,7 @@
 import { Inject, Injectable } from '@nestjs/common';
 import { eq, sql } from 'drizzle-orm';
 import { users } from '../accounts/tables';
+import { challengeEntries } from '../challenges/tables';
 import { SYSTEM_DATABASE, type SystemDatabase } from '../database/database';
 import { UserDatabase } from '../database/user-database';
 import { defineJob } from '../jobs/job-kind';
@@ -46,6 +47,8 @@ export class DeletionService {
   async deleteAccount(userId: string): Promise<boolean> {
     await this.database.write(userId, async (scope) => {
       await scope.tx.update(users).set({ deletingSince: new Date() }).where(eq(users.id, userId));
+      // Others can see these, so they go now, however long the rest takes.
+      await scope.tx.delete(challengeEntries).where(eq(challengeEntries.userId, userId));
       await this.jobs.send(scope, ERASE_ACCOUNT, {}, { startAfter: JOB_DELAY_SEC });
     });
     try {

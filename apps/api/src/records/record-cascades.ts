@@ -10,6 +10,14 @@ import { records } from './tables';
 const deletedIds = (changes: readonly RecordChange[], type: RecordType) =>
   new Set(changesOf(changes, type).flatMap(({ id, after }) => (after ? [] : id)));
 
+/** The analyses whose result has gone: deleted, or being run again as another lift. */
+const undoneIds = (changes: readonly RecordChange[]) =>
+  new Set(
+    changesOf(changes, 'formAnalysis').flatMap(({ id, before, after }) =>
+      before?.status === 'done' && after?.status !== 'done' ? id : [],
+    ),
+  );
+
 /** Removes what existed only for the sake of a record that has gone. */
 @Injectable()
 export class RecordCascades implements OnModuleInit {
@@ -19,27 +27,29 @@ export class RecordCascades implements OnModuleInit {
   ) {}
 
   onModuleInit(): void {
-    this.store.onChange((scope, changes) => this.removeDependents(scope, changes));
+    this.store.onChange((scope, changes) => this.removeComparisons(scope, changes));
+    this.store.onChange((scope, changes) => this.removeChats(scope, changes));
     this.store.onChange((scope, changes) => this.releaseMedia(scope, changes));
   }
 
-  private async removeDependents(scope: WriteScope, changes: readonly RecordChange[]) {
-    const gone = {
-      video: deletedIds(changes, 'formAnalysis'),
-      photo: deletedIds(changes, 'progressPhoto'),
-    };
+  private async removeComparisons(scope: WriteScope, changes: readonly RecordChange[]) {
+    const gone = { video: undoneIds(changes), photo: deletedIds(changes, 'progressPhoto') };
     if (!gone.video.size && !gone.photo.size) return;
 
-    const comparisons = await this.store.list(scope, 'comparison');
-    const messages = gone.video.size ? await this.store.list(scope, 'chatMessage') : [];
-    await this.store.apply(scope, [
-      ...comparisons
-        .filter(({ kind, leftId, rightId }) => gone[kind].has(leftId) || gone[kind].has(rightId))
-        .map((comparison) => deletionOf('comparison', comparison)),
-      ...messages
-        .filter(({ analysisId }) => gone.video.has(analysisId))
-        .map((message) => deletionOf('chatMessage', message)),
-    ]);
+    const stale = (await this.store.list(scope, 'comparison'))
+      .filter(({ kind, leftId, rightId }) => gone[kind].has(leftId) || gone[kind].has(rightId))
+      .map((comparison) => deletionOf('comparison', comparison));
+    await this.store.apply(scope, stale);
+  }
+
+  private async removeChats(scope: WriteScope, changes: readonly RecordChange[]) {
+    const gone = deletedIds(changes, 'formAnalysis');
+    if (!gone.size) return;
+
+    const orphans = (await this.store.list(scope, 'chatMessage'))
+      .filter(({ analysisId }) => gone.has(analysisId))
+      .map((message) => deletionOf('chatMessage', message));
+    await this.store.apply(scope, orphans);
   }
 
   private async releaseMedia(scope: WriteScope, changes: readonly RecordChange[]) {
