@@ -15,6 +15,7 @@ const SPELLINGS: Record<string, string[]> = {
   'single arm': ['one arm', '1 arm', 'one hand', 'single hand'],
   'single leg': ['one leg', '1 leg', 'one legged'],
   leg: ['legged'],
+  competition: ['comp'],
   pause: ['paused'],
   close: ['narrow'],
   curl: ['bicep curl'],
@@ -34,12 +35,14 @@ const SPELLINGS: Record<string, string[]> = {
   pushdown: ['push down', 'pressdown', 'press down'],
   pullover: ['pull over'],
   crossover: ['cross over'],
+  pullapart: ['pull apart'],
+  kneetoelbow: ['knee to elbow'],
   kickback: ['kick back'],
   hyperextension: ['hyper extension'],
   woodchop: ['wood chop'],
   isolateral: ['iso lateral'],
-  upward: ['low to high'],
-  downward: ['high to low'],
+  upward: ['low to high', 'down to up'],
+  downward: ['high to low', 'up to down'],
 };
 
 const TERM_FOR = new Map(

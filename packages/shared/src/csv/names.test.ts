@@ -20,6 +20,10 @@ test.each([
   ['Rumänisches Kreuzheben (Langhantel)', 'Romanian Deadlift'],
   ['Développé Couché (Barre)', 'Bench Press'],
   ['Barra Fixa', 'Pull-Up'],
+  ['Hack Squat (Barbell)', 'Barbell Hack Squat'],
+  ['Shoulder Press', 'Shoulder Press'],
+  ['Cable Twist (Up to down)', 'Cable Woodchop'],
+  ['Cable Twist (Down to up)', 'Low-to-High Woodchop'],
 ])('%s is %s', async (name, expected) => {
   expect(exercisesOf(await logged([name]))[0].name).toBe(expected);
 });
@@ -28,7 +32,8 @@ test.each([
   'Bench Press (Slingshot)',
   'Leg Press (Old Gym)',
   'Reverse Grip Bench Press',
-  'Hack Squat (Barbell)',
+  'Hack Squat (Dumbbell)',
+  'Elbow to Knee',
   'Cable Kickback',
   'Sentadilla con Salto',
   'Squat 2',
@@ -60,6 +65,8 @@ test.each([
   ['Treadmill Walk', '0,0,0,600', 'walk'],
   ['Cycling (Indoor)', '0,0,0,600', 'bike'],
   ['Elliptical Trainer', '0,0,0,600', 'other'],
+  ['Máquina de Remo', '0,0,2,480', 'row'],
+  ['Remo (Máquina)', '40,10,0,0', undefined],
   ['Sunday club run', '0,0,10,3000', 'run'],
   ['Walking Lunge', '0,0,0,60', undefined],
   ['Duck Walk', '0,0,0.02,60', undefined],

@@ -20,7 +20,7 @@ export const MOBILITY = [
   ...family(
     [],
     {
-      bodyweight: { Stretching: [], 'Deep Squat Hold': [] },
+      bodyweight: { Stretching: [], Yoga: [], 'Warm-Up': [], 'Deep Squat Hold': [] },
       'pull-up bar': { 'Dead Hang': [] },
     },
     { loadKind: 'timed' },
