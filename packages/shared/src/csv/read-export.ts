@@ -12,6 +12,7 @@ import { checkIsText } from './refusal';
 import { alignCells } from './table/align-cells';
 import { findLayout, type Layout } from './table/layout';
 import { type RowBatch, splitRows } from './table/split-rows';
+import { unwrapLines } from './table/unwrap-lines';
 
 export interface ReadOptions {
   answers?: Partial<ImportAnswers>;
@@ -53,8 +54,9 @@ export async function readExport(
   file: { name: string; text: string },
   { answers = {}, leaveOutUnlikely = false, units = 'kg', onProgress }: ReadOptions = {},
 ): Promise<ExportReading> {
-  const text = file.text.replace(/^\uFEFF/, '');
-  checkIsText(file.name, text);
+  const saved = file.text.replace(/^\uFEFF/, '');
+  checkIsText(file.name, saved);
+  const text = unwrapLines(saved);
   const layout = findLayout(file.name, text);
   const conventions = new Conventions(layout, answers);
 
@@ -66,7 +68,7 @@ export async function readExport(
     await onProgress?.(batch.share * SPLITTING_SHARE);
   }
 
-  const [skipped, unlikely, shortened]: [RowRemark[], RowRemark[], RowRemark[]] = [[], [], []];
+  const [skipped, unlikely, incomplete]: [RowRemark[], RowRemark[], RowRemark[]] = [[], [], []];
   const context: RowContext = {
     layout,
     conventions,
@@ -75,7 +77,7 @@ export async function readExport(
       unlikely.push({ row, reason });
       return !leaveOutUnlikely;
     },
-    noteShortened: (row, reason) => shortened.push({ row, reason }),
+    noteIncomplete: (row, reason) => incomplete.push({ row, reason }),
   };
   const reader = readerFor(layout);
   let number = layout.headerRow;
@@ -100,7 +102,7 @@ export async function readExport(
     body: inTimeOrder(body),
     skipped,
     unlikely,
-    shortened,
+    incomplete,
     questions: conventions.questions,
   };
 }

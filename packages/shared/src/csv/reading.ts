@@ -38,5 +38,5 @@ export interface ExportReading extends Logs {
   /** Rows that look like slips. They are in the logs, unless the lifter has them left out. */
   unlikely: RowRemark[];
   /** Rows that are in the logs without some part, such as the end of a very long note. */
-  shortened: RowRemark[];
+  incomplete: RowRemark[];
 }

@@ -12,6 +12,7 @@ const row = ({
   notes = '',
 } = {}) => `"${date}",Legs,1h,${name},1,"${weight}",${reps},0,0,"${notes}",,`;
 const clean = [STRONG, row(), row({ date: '2024-04-02 07:05:00' })].join('\n');
+const asOneCell = (line) => `"${line.replaceAll('"', '""')}"`;
 
 test.each([
   ['a byte-order mark', `\uFEFF${clean}`],
@@ -23,6 +24,10 @@ test.each([
   ['a title and empty rows', `My log, 2024\n\n${clean.replaceAll('\n', '\n,,,,\n\n')}`],
   ['a trailing delimiter', `${clean.replaceAll('\n', ',\n')},`],
   ["a column of the lifter's own", clean.replace('RPE', 'RPE,1RM').replace(/,$/gm, ',,120')],
+  ['each row in one cell', clean.replace(/^".*/gm, asOneCell).replaceAll('\n', '\r\n')],
+  ['each line in one padded cell', clean.replace(/.+/g, (line) => `${asOneCell(line)};;`)],
+  ['semicolons in one cell', clean.replaceAll(',', ';').replace(/.+/g, asOneCell)],
+  ['padding of another delimiter', clean.replaceAll('"', '').replace(/$/gm, ';')],
   ['the header twice', `${clean}\n${STRONG}`],
   ['capital headings', clean.replace(STRONG, STRONG.toUpperCase())],
   [
@@ -42,6 +47,21 @@ test('a carriage return in a note is not taken for the line end', async () => {
   const reading = await read([STRONG, row({ notes: 'one\rtwo' }), row()]);
   expect(exercisesOf(reading)).toMatchObject([
     { notes: 'one\rtwo', sets: [{ reps: 5 }, { reps: 5 }] },
+  ]);
+});
+
+test('a word in place of a weight or reps that the set needs is pointed out', async () => {
+  const reading = await read([
+    STRONG,
+    row({ weight: 'n/a' }),
+    row({ reps: 'NA' }),
+    row({ name: 'Pull Up', weight: 'n/a' }),
+    '2024-03-14 18:30:00,Legs,1h,Plank,1,NA,NA,NA,60,,,NA',
+  ]);
+  expect(setsOf(reading)).toHaveLength(4);
+  expect(reading.incomplete).toEqual([
+    { row: 2, reason: 'Weight “n/a” is not a number, so the set has 0.' },
+    { row: 3, reason: 'Reps “NA” is not a number, so the set has 0.' },
   ]);
 });
 

@@ -59,7 +59,7 @@ export function RowRemarks({
         />
       </Remarks>
       <Remarks noun="skipped row" remarks={reading.skipped} />
-      <Remarks noun="shortened row" remarks={reading.shortened} />
+      <Remarks noun="incomplete row" remarks={reading.incomplete} />
     </>
   );
 }

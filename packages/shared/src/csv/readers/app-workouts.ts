@@ -9,7 +9,7 @@ import { suggestMuscleGroups } from '../names/suggest-traits';
 import type { Logs } from '../reading';
 import { idMaker } from './ids';
 import { quote, type Row, type RowReader, SkippedRow } from './row';
-import { readMark, readSet } from './sets';
+import { noteMissingFigures, readMark, readSet } from './sets';
 import { addNote, MOST, readExerciseName, WorkoutDraft } from './workout-draft';
 
 /** A shorter distance under a name that we don't know is taken for a carry or a sled push. */
@@ -123,6 +123,7 @@ export class AppWorkoutReader implements RowReader {
       for (const earlier of exercise.sets) earlier.warmup = true;
     }
     draft.addSet(exercise, set);
+    noteMissingFigures(row, set, this.matchName(name).exercise);
   }
 
   /** A negative weight is help, so a pull-up at −20 kg is an assisted pull-up. */
@@ -182,7 +183,7 @@ function readEnd(row: Row, { instant }: Moment): string | undefined {
     return end > instant ? end : undefined;
   } catch (fault) {
     if (!(fault instanceof SkippedRow)) throw fault;
-    row.noteShortened(`${fault.reason} The workout comes without its length.`);
+    row.noteIncomplete(`${fault.reason} The workout comes without its length.`);
     return undefined;
   }
 }

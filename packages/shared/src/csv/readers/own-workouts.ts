@@ -1,8 +1,9 @@
+import { findExercise } from '../../catalogue';
 import { unlikelySet } from '../../logging';
 import type { Logs } from '../reading';
 import { idMaker } from './ids';
 import type { Row, RowReader } from './row';
-import { readMark, readSet } from './sets';
+import { noteMissingFigures, readMark, readSet } from './sets';
 import { addNote, MOST, readExerciseName, WorkoutDraft } from './workout-draft';
 
 const DONE: Record<string, boolean> = { yes: true, true: true, no: false, false: false };
@@ -33,7 +34,9 @@ export class OwnWorkoutReader implements RowReader {
           ?.slice(0, 12) ?? [],
     }));
     addNote(exercise, row.text('notes'), row);
-    if (set) draft.addSet(exercise, set);
+    if (!set) return;
+    draft.addSet(exercise, set);
+    noteMissingFigures(row, set, findExercise(name));
   }
 
   finish(): Partial<Logs> {

@@ -29,7 +29,7 @@ export interface RowContext {
   units: Units;
   /** Notes a row that looks like a slip, and says whether to keep it. */
   keepsUnlikely(row: number, reason: string): boolean;
-  noteShortened(row: number, reason: string): void;
+  noteIncomplete(row: number, reason: string): void;
 }
 
 /** The most that a record can hold, in kg, km, cm and seconds. */
@@ -67,11 +67,22 @@ export class Row {
     return this.cell('id') ? idSchema.safeParse(unguardText(this.cell('id'))).data : undefined;
   }
 
-  refuse(field: Field, fault: string): never {
+  private describe(field: Field, fault: string): string {
     const { header, columns } = this.context.layout;
     const cell = this.cell(field);
     const heading = header[columns[field]?.at ?? -1];
-    throw new SkippedRow(cell ? `${heading} ${quote(cell)} ${fault}.` : `${heading} is empty.`);
+    return cell ? `${heading} ${quote(cell)} ${fault}.` : `${heading} is empty.`;
+  }
+
+  refuse(field: Field, fault: string): never {
+    throw new SkippedRow(this.describe(field, fault));
+  }
+
+  /** Says so if the cell has a word for nothing, such as "n/a", where a figure belongs. */
+  expectFigure(field: Field): void {
+    if (this.cell(field) && !this.value(field)) {
+      this.noteIncomplete(this.describe(field, 'is not a number, so the set has 0'));
+    }
   }
 
   /** Whether the row stays. `doubt` says why it looks like a slip, if it does. */
@@ -83,14 +94,14 @@ export class Row {
     );
   }
 
-  noteShortened(reason: string): void {
-    this.context.noteShortened(this.number, reason);
+  noteIncomplete(reason: string): void {
+    this.context.noteIncomplete(this.number, reason);
   }
 
   /** Cuts text to what a record can hold, and says so. */
   fit(text: string, most: number): string {
     if (text.length <= most) return text;
-    this.noteShortened(`${quote(text)} is cut to ${formatNumber(most)} characters.`);
+    this.noteIncomplete(`${quote(text)} is cut to ${formatNumber(most)} characters.`);
     return text.slice(0, most);
   }
 

@@ -1,3 +1,4 @@
+import type { Exercise } from '../../catalogue';
 import type { WorkoutSet } from '../../contracts';
 import { fold } from '../cells/text';
 import { quote, type Row } from './row';
@@ -27,9 +28,16 @@ export function readSet(row: Row): WorkoutSet {
   const rpe = row.figure('rpe');
   if (rpe !== undefined) {
     if (rpe >= 0 && rpe <= 10) set.rpe = rpe;
-    else row.noteShortened(`RPE ${quote(row.cell('rpe'))} is left off: the scale ends at 10.`);
+    else row.noteIncomplete(`RPE ${quote(row.cell('rpe'))} is left off: the scale ends at 10.`);
   }
   if (seconds !== undefined) set.seconds = seconds;
   if (distanceKm !== undefined) set.distanceKm = distanceKm;
   return set;
+}
+
+/** A pull-up needs no weight and a plank no reps, so there "n/a" is as good as an empty cell. */
+export function noteMissingFigures(row: Row, set: WorkoutSet, exercise?: Exercise): void {
+  if (set.seconds || set.distanceKm) return;
+  if (!set.weightKg && (!exercise || exercise.loadKind === 'weighted')) row.expectFigure('weight');
+  if (!set.reps) row.expectFigure('reps');
 }

@@ -1,13 +1,18 @@
-import type { Workout, WorkoutExercise, WorkoutSet } from '../../contracts';
+import {
+  type Workout,
+  WORKOUT_LIMITS,
+  type WorkoutExercise,
+  type WorkoutSet,
+} from '../../contracts';
 import { type Row, SkippedRow } from './row';
 
 /** What a workout record can hold. */
 export const MOST = {
   name: 120,
   title: 200,
-  notes: 4000,
-  exercises: 100,
-  sets: 200,
+  notes: WORKOUT_LIMITS.noteLength,
+  exercises: WORKOUT_LIMITS.exercises,
+  sets: WORKOUT_LIMITS.setsPerExercise,
   setsInAll: 1500,
 };
 

@@ -3,7 +3,7 @@ import { listOf } from '../../units';
 import type { UnitName } from '../cells/unit-names';
 import { ImportRefusal } from '../refusal';
 import { type Field, type Heading, readHeading } from './headings';
-import { splitRows } from './split-rows';
+import { openingOf, splitRows } from './split-rows';
 import { nameStrongColumns } from './strong-columns';
 
 export type ImportSource = 'Strong' | 'Hevy' | 'FitNotes' | 'Midfoot' | 'Spreadsheet';
@@ -24,7 +24,6 @@ export interface Layout {
 }
 
 const DELIMITERS = [',', ';', '\t', '|'];
-const OPENING_CHARACTERS = 16 * 1024;
 const MOST_TITLE_ROWS = 30;
 
 function columnsOf(headings: Heading[]): Columns {
@@ -64,9 +63,7 @@ export function findLayout(fileName: string, text: string): Layout {
   const required: Field[] = ['date', 'exercise', 'weight', 'reps'];
   let missing = required;
   for (const delimiter of DELIMITERS) {
-    const rows = [...splitRows(text.slice(0, OPENING_CHARACTERS), delimiter)].flatMap(
-      (batch) => batch.rows,
-    );
+    const rows = [...splitRows(openingOf(text), delimiter)].flatMap((batch) => batch.rows);
     for (const [at, cells] of rows.slice(0, MOST_TITLE_ROWS).entries()) {
       const header = cells.map((cell) => cell.trim());
       while (header.at(-1) === '') header.pop();

@@ -2,6 +2,9 @@ import Papa from 'papaparse';
 
 const BATCH_CHARACTERS = 64 * 1024;
 
+/** Enough of a file to tell how it is laid out. */
+export const openingOf = (text: string) => text.slice(0, 16 * 1024);
+
 export interface RowBatch {
   rows: string[][];
   /** How much of the text has been split, from 0 to 1. */
