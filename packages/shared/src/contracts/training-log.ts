@@ -73,6 +73,8 @@ export const workoutSchema = recordSchema({
   notes: optional(textSchema(WORKOUT_LIMITS.noteLength)),
   exercises: z.array(workoutExerciseSchema).max(WORKOUT_LIMITS.exercises),
   importId,
+  /** Not edited since its import, so a later export may add sets to it. */
+  asImported: optional(z.boolean()),
 });
 export type Workout = z.infer<typeof workoutSchema>;
 

@@ -46,6 +46,20 @@ test('a workout edited since its import is not brought in again', async () => {
   expect(withoutAlreadyLogged(await read(first), logged)).toEqual(NOTHING);
 });
 
+test('a session that has gained sets is brought up to date, unless it was edited here', async () => {
+  const [imported] = (await read(first)).workouts;
+  const later = await read([...first, '2024-03-14 22:30:15,Legs,1h,Squat,2,100,4,0,0,,,']);
+  const addedTo = (fields) =>
+    withoutAlreadyLogged(later, { ...NOTHING, workouts: [{ ...imported, ...fields }] }).workouts;
+
+  const grown = { ...later.workouts[0], importId: 'first' };
+  expect(addedTo({ asImported: true, importId: 'first' })).toEqual([grown]);
+  expect(addedTo({ ...grown, asImported: true })).toEqual([]);
+  expect(addedTo({ importId: 'first' })).toEqual([]);
+  const exercises = [{ name: 'Deadlift', sets: [{ weightKg: 100, reps: 5 }] }];
+  expect(addedTo({ asImported: true, exercises })).toEqual([]);
+});
+
 test("the same workout is known in another app's export, made in another time zone", async () => {
   expect(
     await addedBy([HEVY, 'Legs,"15 Mar 2024, 07:30",,,Squat (Barbell),,,0,normal,100,5,,,']),

@@ -60,9 +60,36 @@ function notLogged<Entry extends Dated>(
   );
 }
 
+const setCount = ({ exercises }: Workout) => exercises.flatMap(({ sets }) => sets).length;
+
+// By reps, since the unit of the weights may be still to be asked.
+const setsOfLift = ({ exercises }: Workout, name: string) =>
+  exercises
+    .filter((exercise) => liftKey(exercise.name) === liftKey(name))
+    .flatMap(({ sets }) => sets.map(({ reps }) => `${reps},`))
+    .join('');
+
+/** The workouts that went on after the export from which they were first imported. */
+function grownSince(inFile: readonly Workout[], logged: readonly Workout[]): Workout[] {
+  const unedited = new Map(logged.filter((one) => one.asImported).map((one) => [one.id, one]));
+  return inFile.flatMap((whole) => {
+    const part = unedited.get(whole.id);
+    const hasGrown =
+      part &&
+      setCount(whole) > setCount(part) &&
+      part.exercises.every(({ name }) =>
+        setsOfLift(whole, name).startsWith(setsOfLift(part, name)),
+      );
+    return hasGrown ? { ...whole, importId: part.importId } : [];
+  });
+}
+
 /** Leaves out what the log has: under the same id, or with the same figures at the same time. */
 export const withoutAlreadyLogged = (file: Logs, logged: Logs): Logs => ({
-  workouts: notLogged(file.workouts, logged.workouts, sameWorkout),
+  workouts: [
+    ...grownSince(file.workouts, logged.workouts),
+    ...notLogged(file.workouts, logged.workouts, sameWorkout),
+  ],
   cardio: notLogged(file.cardio, logged.cardio, sameCardio),
   body: notLogged(file.body, logged.body, sameBody),
 });

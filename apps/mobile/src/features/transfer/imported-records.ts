@@ -51,7 +51,7 @@ export async function saveImport(
   ) {
     for (let start = 0; start < entries.length; start += perSave) {
       await pause(saved / entryCount(logs));
-      const batch = entries.slice(start, start + perSave).map((entry) => ({ ...entry, importId }));
+      const batch = entries.slice(start, start + perSave).map((entry) => ({ importId, ...entry }));
       saveRecords(type, batch);
       await savedOnDevice();
       saved += batch.length;
@@ -69,7 +69,11 @@ export async function saveImport(
     'customExercise',
     newExercises.map((exercise) => ({ ...exercise, id: exerciseId(exercise.name), importId })),
   );
-  await saveAll('workout', withOwnExercises(logs.workouts, getRecords('customExercise')));
+  const workouts = withOwnExercises(logs.workouts, getRecords('customExercise'));
+  await saveAll(
+    'workout',
+    workouts.map((workout) => ({ ...workout, asImported: true })),
+  );
   await saveAll('cardioEntry', logs.cardio);
   await saveAll('bodyEntry', logs.body);
 }
