@@ -9,7 +9,7 @@ export const ARMS = [
       'Reverse Curl': ['EZ-Bar Reverse Curl'],
       'Barbell Spider Curl': ['EZ-Bar Spider Curl'],
       'Drag Curl': [],
-      '21s Curl': [],
+      'Biceps Curl 21s': [],
     },
     dumbbell: {
       'Dumbbell Curl': ['Standing Dumbbell Curl', 'Alternating Dumbbell Curl'],
