@@ -15,10 +15,10 @@ export const STYLES = markup`
     font: 13px/18px Inter, system-ui, sans-serif; color: var(--ink);
     text-rendering: geometricPrecision; font-variant-ligatures: none;
   }
-  .page { position: relative; width: ${TEXT_AREA.width + 128}px; height: 1040px; margin: 0 auto; padding: 68px 64px 0; overflow: hidden; background: #fff }
+  .page { position: relative; width: ${TEXT_AREA.width + 128}px; height: 1022px; margin: 0 auto; padding: 64px 64px 0; overflow: hidden; background: #fff }
   .page + .page { page-break-before: always }
   .block { overflow: hidden }
-  footer { position: absolute; top: 1016px; left: 64px; right: 64px; display: flex; align-items: center; gap: 10px; font-size: 11px; color: var(--faint); white-space: nowrap }
+  footer { position: absolute; top: 1003px; left: 64px; right: 64px; display: flex; align-items: center; gap: 10px; font-size: 11px; color: var(--faint); white-space: nowrap }
   footer svg { width: 14px; height: 14px }
   footer b, footer svg { color: var(--ink) }
   @media screen {
@@ -75,8 +75,8 @@ export const STYLES = markup`
   .cover h1 { margin-top: 64px; font-size: 76px; line-height: 84px; letter-spacing: -3px }
   .cover .name { margin-top: 14px; font-size: 22px; line-height: 32px; font-weight: 700 }
   .cover .range { font-size: 22px; line-height: 32px; color: var(--soft) }
-  .cover figure { position: absolute; top: 372px; left: 116px; text-align: center }
-  .cover .totals { position: absolute; top: 972px; left: 64px; right: 64px; padding-top: 14px; border-top: 2px solid var(--ink) }
+  .cover figure { position: absolute; top: 352px; left: 116px; text-align: center }
+  .cover .totals { position: absolute; top: 952px; left: 64px; right: 64px; padding-top: 14px; border-top: 2px solid var(--ink) }
   .entry { height: 58px; gap: 18px; color: inherit; text-decoration: none }
   .terms { display: grid; grid-template-columns: 1fr 1fr; gap: 14px 28px; margin-top: 12px; font-size: 11.5px; line-height: 16px }
 `;

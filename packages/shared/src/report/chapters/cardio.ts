@@ -4,7 +4,7 @@ import { cardioTotals, formatPace, runningBests } from '../../training';
 import { capitalize, distance, formatNumber } from '../../units';
 import { barChart } from '../charts/bar-chart';
 import { periodTotals } from '../charts/periods';
-import { hero, stats, type Figure } from '../parts/figures';
+import { hero, stats, totalTime, type Figure } from '../parts/figures';
 import { table } from '../parts/table';
 import { latest, section, shownOf } from '../parts/text';
 import type { Sources } from '../sources';
@@ -26,7 +26,7 @@ const effortColumns = (units: Units) => [
 function overview({ cardio: entries, units }: Sources) {
   const { sessions, durationMin, distanceKm } = cardioTotals(entries);
   const { longest, fastest } = runningBests(entries);
-  const time = { label: 'Time', value: formatMinutes(durationMin) };
+  const time = { label: 'Time', value: totalTime(durationMin) };
   const figures: Figure[] = [{ label: 'Sessions', value: formatNumber(sessions) }];
   if (distanceKm) figures.push(time);
   if (longest?.distanceKm) {

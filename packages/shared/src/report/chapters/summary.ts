@@ -1,4 +1,4 @@
-import { formatMinutes, shiftDay } from '../../dates';
+import { shiftDay } from '../../dates';
 import {
   cardioTotals,
   datedWithin,
@@ -18,7 +18,7 @@ import {
 import { daysIn } from '../charts/periods';
 import { volumeByPeriod } from '../charts/volume';
 import { markup } from '../markup';
-import { hero, stats } from '../parts/figures';
+import { hero, stats, totalTime } from '../parts/figures';
 import { highlights } from '../parts/highlights';
 import { section } from '../parts/text';
 import type { Sources } from '../sources';
@@ -85,7 +85,7 @@ export const summary: Chapter = {
         { label: 'Reps', value: formatNumber(totals.reps) },
         { label: 'Personal records', value: formatNumber(personalRecords.length), tone: 'gold' },
         { label: 'Form checks', value: formatNumber(analyses.length) },
-        { label: 'Cardio', value: formatMinutes(cardioTotals(cardio).durationMin) },
+        { label: 'Cardio', value: totalTime(cardioTotals(cardio).durationMin) },
         { label: 'Points earned', value: formatNumber(totalPoints(pointEvents)) },
       ]),
       ...section('Best of the range', false, highlights(sources)),

@@ -1,3 +1,4 @@
+import { formatMinutes } from '../../dates';
 import { markup, type Content } from '../markup';
 import { TEXT_AREA, type Block } from '../pages';
 
@@ -15,6 +16,10 @@ const figure = (size: 'hero' | 'figure', { label, value, unit, remark, tone }: F
   markup`<p class="caps clip">${label}</p>
     <p class="${size} clip ${tone}">${value ?? NO_VALUE} <small>${unit}</small></p>
     <p class="clip soft">${remark}</p>`;
+
+/** From 100 hours on, the minutes would not fit a column. */
+export const totalTime = (minutes: number) =>
+  formatMinutes(minutes < 100 * 60 ? minutes : Math.round(minutes / 60) * 60);
 
 const COLUMN_GAP = 28;
 
