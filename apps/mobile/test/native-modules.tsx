@@ -23,15 +23,19 @@ jest.mock('expo-secure-store', () => {
   };
 });
 jest.mock('expo-video', () => {
-  const createPlayer = () => ({
-    currentTime: 0,
-    play: jest.fn(),
-    pause: jest.fn(),
-    addListener: () => ({ remove() {} }),
-  });
+  function createPlayer(setUp) {
+    const player = {
+      currentTime: 0,
+      play: jest.fn(),
+      pause: jest.fn(),
+      addListener: () => ({ remove() {} }),
+    };
+    setUp(player);
+    return player;
+  }
   return {
     VideoView: 'VideoView',
-    useVideoPlayer: () => require('react').useState(createPlayer)[0],
+    useVideoPlayer: (_, setUp) => require('react').useState(() => createPlayer(setUp))[0],
   };
 });
 jest.mock('expo-audio', () => ({

@@ -5,6 +5,7 @@ import { uploadFile } from '@/platform/upload';
 import { apiUrl } from './address';
 import { ApiError, unreachable } from './errors';
 import { endSession, useSession } from './session';
+import { watchdog } from './watchdog';
 
 const PATIENCE_MS = 30_000;
 
@@ -49,20 +50,6 @@ async function exchange<Answer>(
   if (current && current !== session) throw new ApiError(401, 'signed-out', 'You were signed out.');
   if (status === 401 && current) await endSession('refused');
   return readAnswer(status, body);
-}
-
-/** Aborts after a silence; `extend` starts the wait again. */
-function watchdog(silenceMs: number) {
-  const controller = new AbortController();
-  let timer: ReturnType<typeof setTimeout> | undefined;
-  const stop = () => clearTimeout(timer);
-  const abort = () => controller.abort();
-  const extend = () => {
-    stop();
-    timer = setTimeout(abort, silenceMs);
-  };
-  extend();
-  return { signal: controller.signal, extend, abort, stop };
 }
 
 /** Calls the API with JSON. Throws an `ApiError` whose message can be shown as it is. */

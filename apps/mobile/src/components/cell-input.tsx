@@ -1,5 +1,5 @@
 import type { Ref } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
+import { Platform, TextInput, type TextInputProps } from 'react-native';
 import { corner, font, themedStyles, TOUCH } from '@/theme';
 import { useInput } from './use-input';
 
@@ -12,6 +12,11 @@ export interface CellInputProps extends Omit<TextInputProps, 'style'> {
   /** Drops the fill, for a value that is settled. */
   quiet?: boolean;
 }
+
+// On Android a centred one-line field keeps every drag that starts on it, so the page cannot scroll.
+const LETS_PAGE_SCROLL = Platform.select<TextInputProps>({
+  android: { multiline: true, submitBehavior: 'blurAndSubmit', textAlignVertical: 'center' },
+});
 
 /** A small centred field in a table. Its row shows the problem. */
 export function CellInput({
@@ -31,6 +36,7 @@ export function CellInput({
       maxFontSizeMultiplier={1.15}
       autoComplete="off"
       selectTextOnFocus
+      {...LETS_PAGE_SCROLL}
       {...shared}
       style={[
         styles.cell,

@@ -1,3 +1,4 @@
+import { TopLayer } from '@/platform/layers';
 import { Button } from './button';
 import { useDialogQueue } from './dialog-queue';
 import { Column, Inline } from './layout';
@@ -15,7 +16,7 @@ export function Dialog() {
     choices.length === 2 && choices.every(({ label }) => label.length <= SHORT_LABEL);
   const Buttons = shareRow ? Inline : Column;
   return (
-    <ModalCard key={id} title={title} onClose={() => answer()}>
+    <ModalCard key={id} layer={TopLayer} title={title} onClose={() => answer()}>
       {message ? <Text tone="soft">{message}</Text> : null}
       <Buttons gap="sm">
         {choices.map(({ label, kind = 'secondary', icon }, index) => (

@@ -4,6 +4,7 @@ export * from './card';
 export * from './cell-input';
 export * from './check-row';
 export * from './chips';
+export * from './dialog';
 export * from './dialog-queue';
 export * from './empty-state';
 export * from './fade-in';

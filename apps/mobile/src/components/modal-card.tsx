@@ -1,34 +1,24 @@
-import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import type { ComponentType } from 'react';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FormScrollView } from '@/platform/form-scroll-view';
+import type { LayerProps } from '@/platform/layers';
 import { corner, space, themedStyles } from '@/theme';
 import { IconButton } from './button';
 import { FadeIn } from './fade-in';
 import { Text } from './text';
-
-export interface ModalCardProps {
-  title: string;
-  onClose: () => void;
-  children: ReactNode;
-}
 
 /** The centred card over a scrim that sheets and dialogs share. */
 export function ModalCard({
   title,
   onClose,
   children,
-  above,
-}: ModalCardProps & { above?: ReactNode }) {
+  layer: Layer,
+}: LayerProps & { layer: ComponentType<LayerProps> }) {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <Layer title={title} onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <View
           style={StyleSheet.absoluteFill}
@@ -44,13 +34,12 @@ export function ModalCard({
             </Text>
             <IconButton icon="close" label="Close" tone="soft" onPress={onClose} />
           </View>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+          <FormScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
             {children}
-          </ScrollView>
+          </FormScrollView>
         </FadeIn>
       </KeyboardAvoidingView>
-      {above}
-    </Modal>
+    </Layer>
   );
 }
 

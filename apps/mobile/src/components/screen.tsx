@@ -1,23 +1,30 @@
 import { useIsFocused } from 'expo-router';
-import type { ReactNode, Ref } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import type { ReactNode, RefObject } from 'react';
+import { KeyboardAvoidingView, StyleSheet, View, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FormScrollView } from '@/platform/form-scroll-view';
 import { pageWidth, space, themedStyles } from '@/theme';
 import { ScreenHeader, type ScreenHeaderProps } from './screen-header';
 import { Toasts } from './toast';
 
 /** A screen's scrolling content, with the page's margins and the gap between its sections. */
-export function Scroll({ ref, children }: { ref?: Ref<ScrollView>; children: ReactNode }) {
+export function Scroll({
+  ref,
+  children,
+}: {
+  ref?: RefObject<ScrollView | null>;
+  children: ReactNode;
+}) {
   const styles = useStyles();
   return (
-    <ScrollView
+    <FormScrollView
       ref={ref}
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     >
       {children}
-    </ScrollView>
+    </FormScrollView>
   );
 }
 

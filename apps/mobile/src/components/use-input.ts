@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import type { TextInputProps } from 'react-native';
+import { Platform, type TextInputProps } from 'react-native';
 import { usePalette } from '@/theme';
 
 /** What every text input shares: the theme's colours, and knowing whether it has the focus. */
@@ -8,7 +8,10 @@ export function useInput({ onFocus, onBlur }: TextInputProps) {
   const [focused, setFocused] = useState(false);
   const shared: TextInputProps = {
     placeholderTextColor: palette.faint,
-    selectionColor: palette.accent,
+    // Android paints this behind selected text as it is, where iOS thins it.
+    selectionColor: Platform.OS === 'android' ? palette.selection : palette.accent,
+    cursorColor: palette.accent,
+    selectionHandleColor: palette.accent,
     onFocus: (event) => {
       setFocused(true);
       onFocus?.(event);

@@ -1,5 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import type { FileShelf, ShelfKind } from './file-types';
+import { newId } from './ids';
 
 export function openFileShelf(userId: string, kind: ShelfKind): FileShelf {
   const folder = new Directory(kind === 'drafts' ? Paths.document : Paths.cache, userId);
@@ -7,10 +8,15 @@ export function openFileShelf(userId: string, kind: ShelfKind): FileShelf {
   // Filled under another name first, so that a file cut short is never taken for a whole one.
   async function add(name: string, fill: (part: File) => unknown) {
     folder.create({ idempotent: true });
-    const part = new File(folder, `${name}.part`);
+    const part = new File(folder, `${newId()}.part`);
     const whole = new File(folder, name);
-    await fill(part);
-    await part.move(whole, { overwrite: true });
+    try {
+      await fill(part);
+      await part.move(whole, { overwrite: true });
+    } catch (error) {
+      if (part.exists) part.delete();
+      throw error;
+    }
     return whole.uri;
   }
 

@@ -1,5 +1,5 @@
-import { File } from 'expo-file-system';
 import { printAsync, printToFileAsync } from 'expo-print';
+import { removeLooseFile } from './local-files';
 import type { Printer } from './printer-types';
 
 export const printer: Printer = {
@@ -9,8 +9,7 @@ export const printer: Printer = {
     try {
       return await work(uri);
     } finally {
-      // It lies outside the account's folders, where signing out would miss it.
-      new File(uri).delete();
+      removeLooseFile(uri);
     }
   },
 

@@ -28,6 +28,7 @@ it.each([darkPalette, lightPalette])(
       ...['ink', 'soft', 'faint', ...states].flatMap((tone) =>
         [...surfaces, 'field'].map((ground) => [tone, ground, channels(palette[ground])]),
       ),
+      ['ink', 'selection', over(palette.selection, palette.field)],
       ...palette.shades.map((shade) => ['onShade', shade, channels(shade)]),
       ...states.map((state) => ['onFill', state, channels(palette[state])]),
       ...states.flatMap((state) =>

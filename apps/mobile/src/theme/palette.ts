@@ -19,6 +19,8 @@ export interface Palette extends Record<Tone, string> {
   /** A chart's bars, but for the lit one. */
   bar: string;
   scrim: string;
+  /** Behind selected text. */
+  selection: string;
   tint: Record<StateTone, string>;
   /** From a light training day to a heavy one. */
   shades: readonly string[];
@@ -36,6 +38,7 @@ export const darkPalette: Palette = {
   edge: '#3A4040',
   bar: '#62686E',
   scrim: '#000000B8',
+  selection: '#D2F34B4D',
   ink: '#F5F7F8',
   soft: '#B8BEC5',
   faint: '#969CA3',
@@ -68,6 +71,7 @@ export const lightPalette: Palette = {
   edge: '#C9C9D2',
   bar: '#B4B4BE',
   scrim: '#00000066',
+  selection: '#A3D11E80',
   ink: '#111114',
   soft: '#52525C',
   faint: '#666670',

@@ -1,6 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import * as SecureStore from 'expo-secure-store';
+import { BackHandler, Platform } from 'react-native';
+import { press } from '../../../test/phone';
 import { renderApp, SESSION } from '../../../test/render-app';
 
 const storedSession = async () => JSON.parse(await SecureStore.getItemAsync('midfoot.session'));
@@ -24,3 +26,15 @@ it('leaves nothing on the phone after signing out', async () => {
   await waitFor(async () => expect(await AsyncStorage.getAllKeys()).toEqual([]));
   expect(await storedSession()).toBeNull();
 });
+
+if (Platform.OS === 'android') {
+  it('goes a question back, and not out of the app, on the Back button in onboarding', async () => {
+    const listen = jest.spyOn(BackHandler, 'addEventListener');
+    await renderApp('/onboarding', { records: { profile: [] } });
+    fireEvent.changeText(screen.getByLabelText('Display name'), 'Ada');
+    await press('Continue');
+
+    act(() => expect(listen.mock.lastCall[1]()).toBe(true));
+    expect(screen.getByDisplayValue('Ada')).toBeOnTheScreen();
+  });
+}

@@ -60,6 +60,8 @@ function DeviceVoice({ text, onRead }: { text: string; onRead: () => void }) {
       }
       Speech.speak(sentence, {
         language: 'en',
+        // In the app's own session, iOS would leave the lifter's music turned down afterwards.
+        useApplicationAudioSession: false,
         onDone() {
           if (stopped) return;
           read.current += 1;

@@ -2,9 +2,10 @@ import { formatClock } from '@midfoot/shared';
 import { CameraView, type CameraType } from 'expo-camera';
 import { useKeepAwake } from 'expo-keep-awake';
 import { useRef, useState } from 'react';
-import { Modal, StyleSheet, View } from 'react-native';
+import { Modal, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Column, IconButton, Inline, Segmented, Tag, Text } from '@/components';
+import { useTurningScreen } from '@/platform/orientation';
 import { cachedValue, useDeviceValue } from '@/sync';
 import { corner, darkPalette, space, themedStyles } from '@/theme';
 import { FramingGuide } from './framing-guide';
@@ -22,20 +23,31 @@ const WORDS = {
 /** The full-screen camera, with a start delay in which to walk into the picture. */
 export function CameraModal(options: ShutterOptions) {
   useKeepAwake();
+  useTurningScreen();
   const { kind, onDone, onFail } = options;
   const styles = useStyles();
-  const { top, bottom } = useSafeAreaInsets();
+  const { top, right, bottom, left } = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
+  const wide = width > height;
   const camera = useRef<CameraView>(null);
-  const [ready, setReady] = useState(false);
+  const [started, setStarted] = useState({ wide, ready: false });
   const [facing, setFacing] = useState<CameraType>('back');
   const delaySec = useDeviceValue(chosenDelay) ?? 10;
   const { phase, seconds, start, stop } = useShutter(camera, options);
   const recording = phase === 'shooting' && kind === 'video';
   const words = WORDS[kind];
+  const safeArea = {
+    paddingTop: top,
+    paddingRight: right,
+    paddingBottom: bottom,
+    paddingLeft: left,
+  };
+  // A turned screen starts the camera again, unless that would cut a shot short.
+  if (started.wide !== wide && phase !== 'shooting') setStarted({ wide, ready: false });
 
   return (
     <Modal statusBarTranslucent navigationBarTranslucent onRequestClose={() => onDone()}>
-      <View style={[styles.page, { paddingTop: top, paddingBottom: bottom }]}>
+      <View style={[styles.page, safeArea]}>
         <Inline justify="space-between" style={styles.header}>
           <IconButton icon="close" size={26} label="Close camera" onPress={() => onDone()} />
           {recording ? (
@@ -55,49 +67,54 @@ export function CameraModal(options: ShutterOptions) {
             onPress={() => setFacing(facing === 'back' ? 'front' : 'back')}
           />
         </Inline>
-        <View style={styles.finder}>
-          <CameraView
-            ref={camera}
-            mute
-            mode={kind === 'video' ? 'video' : 'picture'}
-            facing={facing}
-            // All that the replay shows, and half the upload of 1080p.
-            videoQuality="720p"
-            responsiveOrientationWhenOrientationLocked
-            onCameraReady={() => setReady(true)}
-            onMountError={() => onFail('The camera could not start. Another app may be using it.')}
-            style={StyleSheet.absoluteFill}
-          />
-          <FramingGuide
-            hint={words.frame}
-            recording={recording}
-            countdown={phase === 'counting' ? delaySec - seconds : undefined}
-          />
-        </View>
-        <Column style={styles.controls}>
-          {phase === 'idle' ? (
-            <>
-              <Segmented
-                label="Start delay"
-                options={DELAYS}
-                value={delaySec}
-                onChange={chosenDelay.set}
-              />
-              <ShutterButton
-                label={words.start}
-                disabled={!ready}
-                onPress={() => start(delaySec)}
-              />
-            </>
-          ) : (
-            <ShutterButton
-              stops
-              label={recording ? 'Stop recording' : 'Cancel countdown'}
-              disabled={phase === 'shooting' && !(recording && seconds >= RECORDING.leastSec)}
-              onPress={stop}
+        <View style={[styles.body, wide && styles.bodyWide]}>
+          <View style={styles.finder}>
+            <CameraView
+              key={String(started.wide)}
+              ref={camera}
+              mute
+              mode={kind === 'video' ? 'video' : 'picture'}
+              facing={facing}
+              // All that the replay shows, and half the upload of 1080p.
+              videoQuality="720p"
+              responsiveOrientationWhenOrientationLocked
+              onCameraReady={() => setStarted({ ...started, ready: true })}
+              onMountError={() =>
+                onFail('The camera could not start. Another app may be using it.')
+              }
+              style={StyleSheet.absoluteFill}
             />
-          )}
-        </Column>
+            <FramingGuide
+              hint={words.frame}
+              recording={recording}
+              countdown={phase === 'counting' ? delaySec - seconds : undefined}
+            />
+          </View>
+          <Column style={wide ? styles.controlsBeside : styles.controls}>
+            {phase === 'idle' ? (
+              <>
+                <Segmented
+                  label="Start delay"
+                  options={DELAYS}
+                  value={delaySec}
+                  onChange={chosenDelay.set}
+                />
+                <ShutterButton
+                  label={words.start}
+                  disabled={!started.ready}
+                  onPress={() => start(delaySec)}
+                />
+              </>
+            ) : (
+              <ShutterButton
+                stops
+                label={recording ? 'Stop recording' : 'Cancel countdown'}
+                disabled={phase === 'shooting' && !(recording && seconds >= RECORDING.leastSec)}
+                onPress={stop}
+              />
+            )}
+          </Column>
+        </View>
       </View>
     </Modal>
   );
@@ -106,6 +123,8 @@ export function CameraModal(options: ShutterOptions) {
 const useStyles = themedStyles((palette) => ({
   page: { flex: 1, backgroundColor: palette.page },
   header: { minHeight: 56, paddingHorizontal: space.sm },
+  body: { flex: 1 },
+  bodyWide: { flexDirection: 'row' },
   finder: {
     flex: 1,
     overflow: 'hidden',
@@ -114,4 +133,5 @@ const useStyles = themedStyles((palette) => ({
   },
   // One height in every phase, so that the picture stays as it was framed.
   controls: { height: 156, justifyContent: 'flex-end', padding: space.md },
+  controlsBeside: { width: 260, justifyContent: 'center', padding: space.md },
 }));

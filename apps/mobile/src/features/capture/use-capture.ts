@@ -1,5 +1,6 @@
 import { Camera } from 'expo-camera';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
+import { removeLooseFile } from '@/platform/local-files';
 import {
   isLibraryDenied,
   pickMedia,
@@ -11,17 +12,21 @@ import { mediaProblem, WRONG_FORMAT } from './media-problem';
 
 export type CaptureProblem = { denied: 'camera' | 'library' } | { refusal: string };
 
-/** Gets a video or photo from the camera or the library, and hands on only one within the limits. */
-export function useCapture(kind: MediaKind, onMedia: (media: LocalMedia) => void) {
+/** Gets a video or photo from the camera or the library, and holds only one within the limits. */
+export function useCapture(kind: MediaKind) {
+  const [media, setMedia] = useState<LocalMedia>();
   const [problem, setProblem] = useState<CaptureProblem>();
   const [open, setOpen] = useState<'camera' | 'picker'>();
 
-  function accept(media: LocalMedia | undefined) {
+  useEffect(() => media && (() => removeLooseFile(media.uri)), [media]);
+
+  function accept(offered: LocalMedia | undefined) {
     setOpen(undefined);
-    if (!media) return;
-    const refusal = mediaProblem(kind, media);
+    if (!offered) return;
+    const refusal = mediaProblem(kind, offered);
     setProblem(refusal ? { refusal } : undefined);
-    if (!refusal) onMedia(media);
+    if (refusal) removeLooseFile(offered.uri);
+    else setMedia(offered);
   }
 
   function fail(refusal: string) {
@@ -48,7 +53,9 @@ export function useCapture(kind: MediaKind, onMedia: (media: LocalMedia) => void
     if (granted) setOpen('camera');
   }
 
-  return { kind, problem, open, fromLibrary, fromCamera, accept, fail };
+  const clear = () => setMedia(undefined);
+
+  return { kind, media, clear, problem, open, fromLibrary, fromCamera, accept, fail };
 }
 
 export type Capture = ReturnType<typeof useCapture>;

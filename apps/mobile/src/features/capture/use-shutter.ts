@@ -2,6 +2,7 @@ import { VIDEO_LIMITS } from '@midfoot/shared';
 import type { CameraView } from 'expo-camera';
 import { useEffect, useRef, useState, type RefObject } from 'react';
 import { haptic } from '@/platform/haptics';
+import { removeLooseFile } from '@/platform/local-files';
 import type { LocalMedia, MediaKind } from '@/platform/media-picker';
 
 // Inside the limits, because a recording starts late and ends on a whole frame.
@@ -55,7 +56,7 @@ export function useShutter(
     haptic('tick');
     // Closing the camera also ends a recording, which nobody is waiting for by then.
     shoot(camera.current, kind).then(
-      (media) => camera.current && onDone(media),
+      (media) => (camera.current ? onDone(media) : media && removeLooseFile(media.uri)),
       () => camera.current && onFail('The camera stopped. Check your free storage and try again.'),
     );
   }

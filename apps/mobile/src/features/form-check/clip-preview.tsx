@@ -1,14 +1,13 @@
 import { formatNumber } from '@midfoot/shared';
-import { useVideoPlayer, VideoView } from 'expo-video';
+import { VideoView } from 'expo-video';
 import { StyleSheet, View } from 'react-native';
 import { Button, Section } from '@/components';
 import type { LocalMedia } from '@/platform/media-picker';
+import { useSilentPlayer } from '@/platform/silent-player';
 import { corner, darkPalette } from '@/theme';
 
 export function ClipPreview({ clip, onChange }: { clip: LocalMedia; onChange: () => void }) {
-  const player = useVideoPlayer(clip.uri, (created) => {
-    created.muted = true;
-  });
+  const player = useSilentPlayer(clip.uri);
   const length = clip.durationSec ? ` · ${formatNumber(clip.durationSec, 0)} seconds` : '';
   return (
     <Section

@@ -6,8 +6,10 @@ import * as Picker from 'expo-image-picker';
 import { useKeepAwake } from 'expo-keep-awake';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import * as Speech from 'expo-speech';
-import { Linking } from 'react-native';
+import { Dimensions, Linking, Platform } from 'react-native';
+import { watchdog } from '@/api/watchdog';
 import { hasDrafts } from '@/sync';
+import { button, looseFile, press, wait } from '../../../test/phone';
 import { renderApp, SESSION } from '../../../test/render-app';
 
 jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
@@ -23,22 +25,8 @@ const records = {
 };
 const queued = (sent) => ({ ...sent, status: 'queued', updatedAt: '2020-01-01T00:00:00.000Z' });
 
-const button = (name) => screen.getByRole('button', { name });
-const wait = (seconds) => act(() => jest.advanceTimersByTimeAsync(seconds * 1000));
-
-async function press(name) {
-  fireEvent.press(button(name));
-  await wait(0.5);
-}
-
-function fileOnPhone(name) {
-  const file = new File(Paths.cache, name);
-  file.write(`the bytes of ${name}`);
-  return file.uri;
-}
-
 async function pickFromLibrary(asset) {
-  const assets = [{ uri: fileOnPhone('picked'), fileSize: 1000, ...asset }];
+  const assets = [{ uri: looseFile('picked').uri, fileSize: 1000, ...asset }];
   Picker.launchImageLibraryAsync.mockResolvedValueOnce({ canceled: false, assets });
   await press('Choose from library');
 }
@@ -66,7 +54,7 @@ it('films without sound after the start delay, and uploads the clip from disk', 
     .mockReturnValue(new Promise((resolve) => (finish = resolve)));
   jest
     .spyOn(CameraView.prototype, 'stopRecording')
-    .mockImplementation(() => finish({ uri: fileOnPhone('take.mov') }));
+    .mockImplementation(() => finish({ uri: looseFile('take.mov').uri }));
   askForCamera.mockResolvedValue({ granted: true });
   const create = jest.fn(queued);
   await renderApp('/analysis/new?lift=deadlift&loadKg=102.0582833&reps=3', {
@@ -105,6 +93,36 @@ it('films without sound after the start delay, and uploads the clip from disk', 
     reps: 3,
   });
   expect(hasDrafts()).toBe(false);
+  expect(new File(Paths.cache, 'take.mov').exists).toBe(false);
+});
+
+it('starts the camera again when the screen turns with the phone, but not in mid-shot', async () => {
+  const turn = () => {
+    const { width, height, ...rest } = Dimensions.get('window');
+    act(() => Dimensions.set({ window: { ...rest, width: height, height: width } }));
+  };
+  const camera = () => screen.UNSAFE_getByType(CameraView).instance;
+  const mayTurn = () => screen.UNSAFE_queryAllByProps({ screenOrientation: 'all' }).length > 0;
+  jest.spyOn(CameraView.prototype, 'recordAsync').mockReturnValue(new Promise(() => {}));
+  askForCamera.mockResolvedValue({ granted: true });
+  await renderApp('/analysis/new?lift=bench');
+  await press('Open camera');
+  expect(mayTurn()).toBe(Platform.OS === 'android');
+
+  const upright = camera();
+  act(() => upright.props.onCameraReady());
+  turn();
+  const onItsSide = camera();
+  expect(onItsSide === upright).toBe(false);
+  expect(button('Start recording')).toBeDisabled();
+
+  act(() => onItsSide.props.onCameraReady());
+  await press('Start recording', 11);
+  turn();
+  expect(camera() === onItsSide).toBe(true);
+
+  await press('Close camera');
+  expect(mayTurn()).toBe(false);
 });
 
 it('explains denied access, links to Settings, and keeps the library usable', async () => {
@@ -137,6 +155,7 @@ it("judges a picked clip by the phone's own units", async () => {
   ]) {
     await pickFromLibrary(asset);
     expect(screen.getByText(message)).toBeOnTheScreen();
+    expect(new File(Paths.cache, 'picked').exists).toBe(false);
   }
   await pickFromLibrary({ duration: 60_040, mimeType: 'video/quicktime' });
   expect(button('Analyze lift')).toBeEnabled();
@@ -164,6 +183,19 @@ it('shows progress, and sends a clip again only if the server has lost it', asyn
   await press('Retry');
   expect(create.mock.lastCall[0].videoPath).toBe('file-2');
   expect(screen.getByRole('heading', { name: 'Queued' })).toBeOnTheScreen();
+});
+
+it('gives an upload a moment to be heard when the phone wakes, and ends a stalled one', () => {
+  jest.useFakeTimers().clearAllTimers();
+  const { signal, extend } = watchdog(60_000);
+
+  // What waking does: the overdue timer fires before any news of the upload arrives.
+  jest.advanceTimersToNextTimer();
+  extend();
+  jest.advanceTimersByTime(59_999);
+  expect(signal.aborted).toBe(false);
+  jest.advanceTimersByTime(1);
+  expect(signal.aborted).toBe(true);
 });
 
 it('dates a photo by its own tag', async () => {
@@ -202,6 +234,7 @@ it('reads the coaching aloud when there is no recording, and resumes where it pa
   await press('Play coaching');
   expect(screen.getByText(analysis.voiceoverText)).toBeOnTheScreen();
   expect(setAudioModeAsync.mock.lastCall[0]).toMatchObject({ playsInSilentMode: true });
+  expect(Speech.speak.mock.lastCall[1]).toMatchObject({ useApplicationAudioSession: false });
   const endSentence = () => act(() => Speech.speak.mock.lastCall[1].onDone());
   endSentence();
   await press('Pause coaching');
@@ -234,6 +267,7 @@ it('replays a cached video, and sets no rate on a paused one, which iOS would st
   await wait(0.5);
 
   const { player } = screen.UNSAFE_getByType('VideoView').props;
+  expect(player).toMatchObject({ muted: true, audioMixingMode: 'mixWithOthers' });
   expect(player.currentTime).toBeCloseTo(2.02);
   expect(screen.getByTestId('skeleton').props.d).toMatch(/^M179/);
   await press('Speed: 1×');

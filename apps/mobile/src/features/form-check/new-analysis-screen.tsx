@@ -1,7 +1,6 @@
 import { LIFT_LABELS, LIFT_TYPES, unlikelySet, weight } from '@midfoot/shared';
 import { useMutation } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import {
   Button,
@@ -19,7 +18,6 @@ import { CaptureControls } from '@/features/capture/capture-controls';
 import { useCapture } from '@/features/capture/use-capture';
 import { confirmAiUse } from '@/features/coach';
 import { RequestProblem } from '@/features/shell/request-problem';
-import type { LocalMedia } from '@/platform/media-picker';
 import { today } from '@/platform/today';
 import { useUnits } from '@/sync';
 import { useClipForm, type ClipParams } from './clip-form';
@@ -34,8 +32,8 @@ export function NewAnalysisScreen() {
   const units = useUnits();
   const { control, handleSubmit } = useClipForm(params, units);
   const { value: lift, onChange: setLift } = useController({ control, name: 'liftType' }).field;
-  const [clip, setClip] = useState<LocalMedia>();
-  const capture = useCapture('video', setClip);
+  const capture = useCapture('video');
+  const clip = capture.media;
   const markSaved = useDiscardGuard(!!clip);
 
   const keep = useMutation({
@@ -71,7 +69,7 @@ export function NewAnalysisScreen() {
       }
     >
       <OfflineBanner message="Your clip is kept as a draft, and uploads when you are back online." />
-      {clip && <ClipPreview clip={clip} onChange={() => setClip(undefined)} />}
+      {clip && <ClipPreview clip={clip} onChange={capture.clear} />}
       <Chips label="Lift" options={LIFTS} value={lift} onChange={setLift} />
       {clip ? (
         <Inline gap="md" align="flex-start">

@@ -12,6 +12,7 @@ import {
   Wordmark,
 } from '@/components';
 import { signOut } from '@/features/account/account-actions';
+import { useHardwareBack } from '@/platform/hardware-back';
 import { today } from '@/platform/today';
 import { saveRecord } from '@/sync';
 import { space } from '@/theme';
@@ -49,6 +50,8 @@ export function OnboardingScreen() {
   const { control, trigger, handleSubmit } = useProfileForm();
   const { title, reason, Questions } = PAGES[step] ?? PAGES[0];
   const isLast = step === PAGES.length - 1;
+  const back = step > 0 ? () => setStep(step - 1) : undefined;
+  useHardwareBack(back);
 
   const finish = handleSubmit(async (answers) => {
     const { bodyWeight, units } = answers;
@@ -76,15 +79,7 @@ export function OnboardingScreen() {
       width="form"
       footer={
         <Inline>
-          {step > 0 && (
-            <Button
-              grow
-              kind="secondary"
-              label="Back"
-              repeatable
-              onPress={() => setStep(step - 1)}
-            />
-          )}
+          {back && <Button grow kind="secondary" label="Back" repeatable onPress={back} />}
           <Button
             grow
             label={isLast ? 'Start training' : 'Continue'}

@@ -17,7 +17,6 @@ import { CaptureControls } from '@/features/capture/capture-controls';
 import { useCapture } from '@/features/capture/use-capture';
 import { Picture } from '@/features/media/picture';
 import { RequestProblem } from '@/features/shell/request-problem';
-import type { LocalMedia } from '@/platform/media-picker';
 import { useToday } from '@/platform/today';
 import { useRecords } from '@/sync';
 import { corner } from '@/theme';
@@ -28,9 +27,9 @@ import type { PhotoDetails } from './poses';
 export function NewPhotoScreen() {
   const params = useLocalSearchParams<{ pose?: string }>();
   const today = useToday();
-  const [photo, setPhoto] = useState<LocalMedia>();
   const [chosen, setChosen] = useState<Partial<PhotoDetails>>({});
-  const capture = useCapture('photo', setPhoto);
+  const capture = useCapture('photo');
+  const photo = capture.media;
   const markSaved = useDiscardGuard(!!photo);
   const todays = useRecords('progressPhoto').filter(({ takenAt }) => takenAt === today);
   const [likelyPose] = useState(
@@ -80,7 +79,7 @@ export function NewPhotoScreen() {
               kind="plain"
               label="Change"
               aria-label="Change photo"
-              onPress={() => setPhoto(undefined)}
+              onPress={capture.clear}
             />
           }
         >

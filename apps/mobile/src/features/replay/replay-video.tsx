@@ -1,6 +1,7 @@
 import type { PicturePlace } from '@midfoot/shared';
-import { useVideoPlayer, VideoView } from 'expo-video';
+import { VideoView } from 'expo-video';
 import { useEffect } from 'react';
+import { useSilentPlayer } from '@/platform/silent-player';
 import type { Playback, Track } from './playback';
 
 interface ReplayVideoProps extends Omit<Track, 'player'> {
@@ -18,9 +19,7 @@ export function ReplayVideo({
   durationSec,
   fps,
 }: ReplayVideoProps) {
-  const player = useVideoPlayer(uri, (created) => {
-    created.muted = true;
-  });
+  const player = useSilentPlayer(uri);
 
   useEffect(() => {
     const track = { player, offsetSec, durationSec, fps };

@@ -1,6 +1,6 @@
 import type { FormAnalysis, Replay } from '@midfoot/shared';
 import { skipToken, useQuery } from '@tanstack/react-query';
-import { readText } from '@/platform/read-text';
+import { readText } from '@/platform/local-files';
 import { mediaUri, useMediaUri } from '@/sync';
 
 const loadReplay = async (path: string): Promise<Replay> =>

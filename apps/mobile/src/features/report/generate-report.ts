@@ -1,6 +1,6 @@
 import type { ReportChoices } from '@midfoot/shared';
 import { REPORT_RECORD_TYPES, writeReport } from '@midfoot/shared/report';
-import { readBase64 } from '@/platform/read-base64';
+import { readBase64 } from '@/platform/local-files';
 import { accountData, getProfile, getRecords, mediaUri } from '@/sync';
 import { reportDrafts } from './report-drafts';
 

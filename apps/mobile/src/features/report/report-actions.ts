@@ -1,7 +1,7 @@
 import { PAPER_POINTS } from '@midfoot/shared/report/paper';
 import { confirm, toast } from '@/components';
 import { printer } from '@/platform/printer';
-import { readText } from '@/platform/read-text';
+import { readText } from '@/platform/local-files';
 import { shareFile } from '@/platform/share';
 import { accountData, deleteRecord, getRecord, mediaUri } from '@/sync';
 import { reportDrafts } from './report-drafts';

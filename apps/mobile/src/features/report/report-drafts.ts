@@ -4,7 +4,7 @@ import { api, unreachable, uploadMedia } from '@/api';
 import { DraftQueue, type Draft } from '@/features/media/draft-queue';
 import { useOnline } from '@/platform/network';
 import { printer } from '@/platform/printer';
-import { readText } from '@/platform/read-text';
+import { readText } from '@/platform/local-files';
 import { accountData, deleteRecord, mediaUri, receiveRecord, syncNow } from '@/sync';
 import { withAppFonts } from './report-fonts';
 

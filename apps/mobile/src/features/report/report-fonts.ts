@@ -1,6 +1,6 @@
 import { withFonts } from '@midfoot/shared/report/paper';
 import { Asset } from 'expo-asset';
-import { readBase64 } from '@/platform/read-base64';
+import { readBase64 } from '@/platform/local-files';
 import { fontFiles } from '@/theme';
 
 async function readFont(file: number): Promise<string> {

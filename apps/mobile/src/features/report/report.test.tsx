@@ -1,29 +1,19 @@
 import { Asset } from 'expo-asset';
 import { File, Paths } from 'expo-file-system';
 import { printAsync, printToFileAsync } from 'expo-print';
-import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { act, screen, waitFor } from 'expo-router/testing-library';
 import { shareAsync } from 'expo-sharing';
 import { useOnline } from '@/platform/network';
 import { today } from '@/platform/today';
 import { getRecords, hasDrafts } from '@/sync';
+import { looseFile, press } from '../../../test/phone';
 import { renderApp } from '../../../test/render-app';
 
 jest.mock('expo-print', () => ({ printAsync: jest.fn(), printToFileAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
-function cached(name, text) {
-  const file = new File(Paths.cache, name);
-  file.write(text);
-  return file;
-}
-
-async function press(name) {
-  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
-  await act(() => jest.advanceTimersByTimeAsync(1000));
-}
-
 it('previews, shares and prints a report offline, and uploads it on reconnecting', async () => {
-  printToFileAsync.mockImplementation(async () => cached('printed.pdf', '%PDF'));
+  printToFileAsync.mockImplementation(async () => looseFile('printed.pdf', '%PDF'));
   const upload = jest
     .spyOn(File.prototype, 'upload')
     .mockResolvedValue({ status: 201, body: '{"path":"stored.pdf"}' });
@@ -33,7 +23,7 @@ it('previews, shares and prints a report offline, and uploads it on reconnecting
   });
   const cardioEntry = [{ id: 'run', date: today(), type: 'run', durationMin: 25, distanceKm: 5 }];
   await renderApp('/report', { records: { cardioEntry }, routes: { 'POST /reports': store } });
-  const font = { localUri: cached('inter.ttf', 'Inter').uri };
+  const font = { localUri: looseFile('inter.ttf', 'Inter').uri };
   jest.spyOn(Asset, 'fromModule').mockReturnValue({ downloadAsync: async () => font });
   act(() => useOnline.setState(false, true));
 

@@ -5,9 +5,10 @@ import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { queryClient } from '@/api';
-import { DialogHost, iconFont } from '@/components';
+import { Dialog, iconFont } from '@/components';
 import { useAccountStage } from '@/features/account/account-stage';
 import { prepareOfflineStart } from '@/platform/offline-start';
+import { USUAL_ORIENTATION } from '@/platform/orientation';
 import { fontFiles, usePalette } from '@/theme';
 
 void SplashScreen.preventAutoHideAsync();
@@ -30,7 +31,9 @@ export function RootLayout() {
     <QueryClientProvider client={queryClient}>
       <ThemeProvider value={{ ...base, colors: { ...base.colors, background: palette.page } }}>
         <StatusBar style="auto" />
-        <Stack screenOptions={{ headerShown: false, animation: 'fade' }}>
+        <Stack
+          screenOptions={{ headerShown: false, animation: 'fade', orientation: USUAL_ORIENTATION }}
+        >
           <Stack.Protected guard={stage === 'signed-in'}>
             <Stack.Screen name="(app)" />
           </Stack.Protected>
@@ -42,7 +45,7 @@ export function RootLayout() {
             <Stack.Screen name="onboarding" />
           </Stack.Protected>
         </Stack>
-        <DialogHost />
+        <Dialog />
       </ThemeProvider>
     </QueryClientProvider>
   );

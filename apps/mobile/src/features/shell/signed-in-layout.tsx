@@ -10,6 +10,9 @@ import { themedStyles, useFits } from '@/theme';
 import { SideRail } from './side-rail';
 import { StorageAlert } from './storage-alert';
 
+// From iOS 26 a swipe anywhere goes back, which would take over every drag along a chart or replay.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 export function SignedInLayout() {
   const styles = useStyles();
   const hasRail = useFits('rail');
@@ -20,7 +23,7 @@ export function SignedInLayout() {
     <View style={styles.window}>
       {hasRail && <SideRail />}
       <View role="main" style={styles.main}>
-        <Stack screenOptions={{ headerShown: false, animation }} />
+        <Stack screenOptions={{ ...SCREEN_OPTIONS, animation }} />
         <StorageAlert />
         <BadgeAnnouncer />
         <FormCheckWatcher />

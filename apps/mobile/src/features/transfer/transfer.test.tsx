@@ -1,8 +1,9 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File, Paths } from 'expo-file-system';
-import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { File } from 'expo-file-system';
+import { screen, waitFor } from 'expo-router/testing-library';
 import { shareAsync } from 'expo-sharing';
 import { getRecords } from '@/sync';
+import { looseFile, press } from '../../../test/phone';
 import { renderApp, SESSION } from '../../../test/render-app';
 import { chooseExport } from './choose-export';
 
@@ -11,15 +12,9 @@ jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
 /** The picker hands over a copy in the app's cache. */
 function pick(name, text) {
-  const copy = new File(Paths.cache, 'picked');
-  copy.write(text);
+  const copy = looseFile('picked', text);
   getDocumentAsync.mockResolvedValue({ canceled: false, assets: [{ name, uri: copy.uri }] });
   return copy;
-}
-
-async function press(name) {
-  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
-  await act(() => jest.advanceTimersByTimeAsync(500));
 }
 
 it("imports a file from the system's picker, and removes the picker's copy", async () => {

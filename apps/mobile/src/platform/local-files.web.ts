@@ -1,3 +1,5 @@
+export const readText = async (uri: string) => (await fetch(uri)).text();
+
 export async function readBase64(uri: string): Promise<string> {
   const blob = await (await fetch(uri)).blob();
   return new Promise((resolve, reject) => {
@@ -7,3 +9,6 @@ export async function readBase64(uri: string): Promise<string> {
     reader.readAsDataURL(blob);
   });
 }
+
+/** A browser's picker lends the file itself, and leaves no copy. */
+export function removeLooseFile(): void {}

@@ -1,3 +1,0 @@
-import { File } from 'expo-file-system';
-
-export const readText = (uri: string) => new File(uri).text();

@@ -1,1 +1,0 @@
-export const readText = async (uri: string) => (await fetch(uri)).text();
