@@ -37,5 +37,3 @@ export async function startTestServer({ ai = standInAi, env, ...options }: TestS
     },
   };
 }
-
-export type TestServer = Awaited<ReturnType<typeof startTestServer>>;

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import {
   compareMeasurements,
   daysBetween,
+  inFilmingOrder,
   isSameLift,
   stampAfter,
   type ChatMessage,
@@ -14,7 +15,7 @@ import { UserDatabase, type ReadScope, type WriteScope } from '../database/user-
 import { ApiError } from '../http/api-error';
 import { RecordStore } from '../records/record-store';
 import { CoachLine } from './coach-line';
-import { earliestFirst, isDone, requireDone } from './done-analyses';
+import { isDone, requireDone } from './done-analyses';
 
 const MESSAGES_REMEMBERED = 20;
 const CHECKS_REMEMBERED = 3;
@@ -68,8 +69,8 @@ export class ChatService {
       lift,
       earlier: sameLift
         .filter(isDone)
-        .filter((other) => isSameLift(other, lift) && earliestFirst(other, lift) < 0)
-        .sort((a, b) => earliestFirst(b, a))
+        .filter((other) => isSameLift(other, lift) && inFilmingOrder(other, lift) < 0)
+        .sort((a, b) => inFilmingOrder(b, a))
         .slice(0, CHECKS_REMEMBERED)
         .map((other) => ({
           daysBefore: daysBetween(other.date, lift.date),

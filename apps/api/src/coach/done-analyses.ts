@@ -1,4 +1,4 @@
-import { chronologically, type FormAnalysis } from '@midfoot/shared';
+import type { FormAnalysis } from '@midfoot/shared';
 import type { ScoredLift } from '../ai';
 import { ApiError, notFound } from '../http/api-error';
 
@@ -12,6 +12,3 @@ export function requireDone(analysis: FormAnalysis | undefined): DoneAnalysis {
   if (isDone(analysis)) return analysis;
   throw new ApiError(409, 'not-done', 'The coach can only talk about a finished analysis.');
 }
-
-export const earliestFirst = (a: FormAnalysis, b: FormAnalysis) =>
-  chronologically(a.date, b.date) || chronologically(a.createdAt, b.createdAt);

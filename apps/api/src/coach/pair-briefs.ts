@@ -3,6 +3,7 @@ import {
   compareMeasurements,
   daysBetween,
   daysNear,
+  inFilmingOrder,
   isSameLift,
   type ProgressPhoto,
   type RecordPair,
@@ -14,7 +15,7 @@ import { UserDatabase, type ReadScope } from '../database/user-database';
 import { ApiError, notFound } from '../http/api-error';
 import { MediaLibrary } from '../media/media-library';
 import { RecordStore } from '../records/record-store';
-import { earliestFirst, requireDone } from './done-analyses';
+import { requireDone } from './done-analyses';
 
 const PICTURE_SIDE = 768;
 
@@ -29,7 +30,7 @@ export class PairBriefs {
 
   async analyses(scope: ReadScope, { leftId, rightId }: RecordPair) {
     const found = await this.records.findAll(scope, 'formAnalysis', [leftId, rightId]);
-    const [before, after] = found.sort(earliestFirst);
+    const [before, after] = found.sort(inFilmingOrder);
     return { after: requireDone(after), before: requireDone(before) };
   }
 

@@ -1,12 +1,13 @@
 import {
   estimateOneRepMax,
   findExercise,
+  inFilmingOrder,
   isCountedSet,
   type FormAnalysis,
   type Workout,
 } from '@midfoot/shared';
 import type { PlanBrief } from '../ai';
-import { earliestFirst, isDone } from './done-analyses';
+import { isDone } from './done-analyses';
 
 const MOST_LIFTS = 12;
 
@@ -40,7 +41,7 @@ export function recurringFaults(analyses: readonly FormAnalysis[]): Fault[] {
   const recurring = new Map<string, Fault>();
   for (const { liftType, measurement, correctives } of analyses
     .filter(isDone)
-    .sort(earliestFirst)) {
+    .sort(inFilmingOrder)) {
     for (const { id, title, result } of measurement.checks) {
       const key = `${liftType} ${id}`;
       if (result === 'not-seen') continue;

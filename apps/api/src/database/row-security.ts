@@ -9,7 +9,7 @@ export const LIFTER_ROLE = 'pg_database_owner';
 
 export const USER_ID_SETTING = 'midfoot.user_id';
 
-export const currentUserId = sql.raw(
+const currentUserId = sql.raw(
   `(select nullif(current_setting('${USER_ID_SETTING}', true), '')::uuid)`,
 );
 

@@ -1,6 +1,6 @@
 import { createWriteStream } from 'node:fs';
 import { finished, pipeline } from 'node:stream/promises';
-import { VIDEO_LIMITS } from '@midfoot/shared';
+import { describeOversize, VIDEO_LIMITS } from '@midfoot/shared';
 import busboy from 'busboy';
 import type { Request } from 'express';
 import { ApiError, invalid } from '../http/api-error';
@@ -12,11 +12,8 @@ const FORM_BYTES = 64 * 1024;
 const noFile = () => invalid('Send the file as multipart form data, in a field named "file".');
 const cutOff = () => invalid('The upload was cut off. Try again.');
 
-export function tooLarge(what: string, bytes: number, limitBytes: number): ApiError {
-  const megabytes = Math.ceil((bytes / 1024 ** 2) * 10) / 10;
-  const message = `This ${what} is ${megabytes} MB; the limit is ${limitBytes / 1024 ** 2} MB.`;
-  return new ApiError(413, 'too-large', message);
-}
+export const tooLarge = (what: string, bytes: number, limitBytes: number) =>
+  new ApiError(413, 'too-large', `This ${what} is ${describeOversize(bytes, limitBytes)}.`);
 
 function openForm({ headers }: Request) {
   try {

@@ -1,5 +1,5 @@
 import {
-  chronologically,
+  latestEdit,
   stampAfter,
   type Profile,
   type RecordOf,
@@ -80,8 +80,7 @@ export class RecordStore {
 
   /** Missing until the lifter has been through onboarding. */
   async profile(scope: ReadScope): Promise<Profile | undefined> {
-    const profiles = await this.list(scope, 'profile');
-    return profiles.sort((a, b) => chronologically(a.updatedAt, b.updatedAt)).at(-1);
+    return latestEdit(await this.list(scope, 'profile'));
   }
 
   /** Creates or replaces a record, stamped later than the version that it replaces. */

@@ -12,13 +12,13 @@ export const LEVELS = ['beginner', 'intermediate', 'advanced'] as const;
 export type Level = (typeof LEVELS)[number];
 
 /** `lb` also means miles and inches. */
-export const UNIT_SYSTEMS = ['kg', 'lb'] as const;
+const UNIT_SYSTEMS = ['kg', 'lb'] as const;
 export type Units = (typeof UNIT_SYSTEMS)[number];
 
 /** The id of a record that an account has one of, so that every device edits the same one. */
 export const SINGLETON_ID = '00000000-0000-4000-8000-000000000000';
 
-export const displayNameSchema = requiredTextSchema(30, 'Use at least 2 characters.').min(
+const displayNameSchema = requiredTextSchema(30, 'Use at least 2 characters.').min(
   2,
   'Use at least 2 characters.',
 );

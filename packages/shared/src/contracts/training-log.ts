@@ -34,7 +34,7 @@ export const EQUIPMENT = [
 export type Equipment = (typeof EQUIPMENT)[number];
 
 /** What a set's weight means. Only `weighted` sets make a one-rep max. */
-export const LOAD_KINDS = ['weighted', 'bodyweight', 'assisted', 'timed'] as const;
+const LOAD_KINDS = ['weighted', 'bodyweight', 'assisted', 'timed'] as const;
 export type LoadKind = (typeof LOAD_KINDS)[number];
 
 export const exerciseNameSchema = requiredTextSchema(120, 'Name the exercise.');
@@ -93,7 +93,6 @@ export const cardioEntrySchema = recordSchema({
 export type CardioEntry = z.infer<typeof cardioEntrySchema>;
 
 export const BODY_SITES = ['chest', 'waist', 'hips', 'arm', 'thigh', 'neck'] as const;
-export type BodySite = (typeof BODY_SITES)[number];
 
 export const bodyEntrySchema = recordSchema({
   date: daySchema,

@@ -1,3 +1,5 @@
+import { describeOversize } from '../units/wording';
+
 export const VIDEO_LIMITS = { minSec: 3, maxSec: 60, maxBytes: 200 * 1024 ** 2 } as const;
 
 /** Why a clip's length is refused, judged to a tenth of a second, or `null` if it passes. */
@@ -13,7 +15,5 @@ export function videoLengthProblem(durationSec: number): string | null {
 export function videoSizeProblem(bytes: number): string | null {
   if (bytes === 0) return 'This file is empty.';
   if (bytes <= VIDEO_LIMITS.maxBytes) return null;
-  // Rounded up, so that a file just over the limit never reads as 200 MB.
-  const megabytes = Math.ceil((bytes / 1024 ** 2) * 10) / 10;
-  return `This video is ${megabytes} MB; the limit is ${VIDEO_LIMITS.maxBytes / 1024 ** 2} MB.`;
+  return `This video is ${describeOversize(bytes, VIDEO_LIMITS.maxBytes)}.`;
 }

@@ -1,4 +1,4 @@
-import { formatNumber } from '../units';
+import { describeOversize } from '../units';
 
 /** The whole file cannot be imported. The message names the file and the cause, for the lifter. */
 export class ImportRefusal extends Error {
@@ -11,12 +11,8 @@ export const IMPORT_LIMIT_MB = 50;
 
 /** Call this before reading the file. */
 export function checkImportSize(fileName: string, bytes: number): void {
-  const megabytes = Math.ceil((bytes / 1024 ** 2) * 10) / 10;
-  if (megabytes <= IMPORT_LIMIT_MB) return;
-  throw new ImportRefusal(
-    fileName,
-    `is ${formatNumber(megabytes)} MB; the limit is ${IMPORT_LIMIT_MB} MB.`,
-  );
+  const limit = IMPORT_LIMIT_MB * 1024 ** 2;
+  if (bytes > limit) throw new ImportRefusal(fileName, `is ${describeOversize(bytes, limit)}.`);
 }
 
 const SAVE_AGAIN = 'Choose the original export, or save it again as “CSV UTF-8”.';

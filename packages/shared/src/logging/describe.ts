@@ -1,7 +1,7 @@
 import type { LoadKind, Units, Workout, WorkoutSet } from '../contracts';
 import { formatClock } from '../dates';
-import { muscleGroupsOf, type CustomExercises } from '../training';
-import { capitalize, countOf, distance, listOf, weight } from '../units';
+import { describeGroups, muscleGroupsOf, type CustomExercises } from '../training';
+import { countOf, distance, weight } from '../units';
 
 /** Weight is added to the body, or taken off it. */
 export const LOAD_SIGNS: Record<LoadKind, string> = {
@@ -34,8 +34,7 @@ export function workoutTitle(
   const groups = [
     ...new Set(workout.exercises.flatMap((exercise) => muscleGroupsOf(exercise, custom))),
   ];
-  if (groups.length > 3) return groups.includes('legs') ? 'Full body' : 'Upper body';
-  return capitalize(listOf(groups)) || 'Workout';
+  return describeGroups(groups) || 'Workout';
 }
 
 export const workoutMinutes = ({ startedAt, endedAt }: Pick<Workout, 'startedAt' | 'endedAt'>) =>

@@ -6,7 +6,7 @@ import { byDate, weeklyTotals } from './series';
 type Effort = Pick<CardioEntry, 'durationMin' | 'distanceKm'>;
 
 /** `null` without both a distance and a time. */
-export const paceMinPerKm = ({ durationMin, distanceKm }: Effort) =>
+const paceMinPerKm = ({ durationMin, distanceKm }: Effort) =>
   durationMin && distanceKm ? durationMin / distanceKm : null;
 
 /** As each sport says it: "4:54 /km" on foot, "2:05 /500 m" for rowing, "28.4 km/h" on a bike. */

@@ -9,10 +9,13 @@ export interface FormScore extends DatedValue {
   estimated: boolean;
 }
 
+export const inFilmingOrder = (a: FormAnalysis, b: FormAnalysis) =>
+  byDate(a, b) || chronologically(a.createdAt, b.createdAt);
+
 /** The score of every finished form check, from the earliest. */
 export function formScores(analyses: readonly FormAnalysis[]): FormScore[] {
   return [...analyses]
-    .sort((a, b) => byDate(a, b) || chronologically(a.createdAt, b.createdAt))
+    .sort(inFilmingOrder)
     .flatMap(({ id, date, liftType, status, score, scoreSource }) =>
       status === 'done' && score !== undefined
         ? { analysisId: id, date, liftType, value: score, estimated: scoreSource === 'estimated' }

@@ -1,5 +1,6 @@
 import { MUSCLE_GROUPS, type MuscleGroup, type Workout } from '../contracts';
 import { shiftDay } from '../dates';
+import { capitalize, listOf } from '../units';
 import { liftOf, muscleGroupsOf, type CustomExercises } from './lifts';
 import { datedWithin } from './series';
 import { isCountedSet } from './sets';
@@ -12,6 +13,14 @@ export type MuscleStatus = 'neglected' | 'balanced' | 'overworked';
 export function muscleStatus(weeklySets: number): MuscleStatus {
   if (weeklySets < BALANCED_SETS.least) return 'neglected';
   return weeklySets > BALANCED_SETS.most ? 'overworked' : 'balanced';
+}
+
+export const MOST_GROUPS_NAMED = 3;
+
+/** "Chest and triceps" or, for many groups, "Upper body" or "Full body". */
+export function describeGroups(groups: readonly MuscleGroup[]): string {
+  if (groups.length <= MOST_GROUPS_NAMED) return capitalize(listOf(groups));
+  return groups.includes('legs') ? 'Full body' : 'Upper body';
 }
 
 export interface MuscleVolume {

@@ -39,8 +39,6 @@ export interface RewardSources {
 }
 
 /** `key` is the source record's id, or the date for body entries. */
-export const pointEventId = (source: PointSource, key: string) => `${source}:${key}`;
-
 function pointEvent(
   source: PointSource,
   key: string,
@@ -50,7 +48,7 @@ function pointEvent(
 ): PointEvent {
   const { points, reason } = POINT_RULES[source];
   return {
-    id: pointEventId(source, key),
+    id: `${source}:${key}`,
     updatedAt: at,
     source,
     reason: subject ? `${reason}: ${subject}` : reason,

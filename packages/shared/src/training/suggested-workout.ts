@@ -1,7 +1,6 @@
 import type { Level, MuscleGroup, PlanDay, Workout } from '../contracts';
-import { capitalize, listOf } from '../units';
 import { liftOf, muscleGroupsOf, type CustomExercises } from './lifts';
-import { BALANCED_SETS } from './muscles';
+import { BALANCED_SETS, describeGroups, MOST_GROUPS_NAMED } from './muscles';
 import { isCountedSet } from './sets';
 import { inTrainingOrder } from './workouts';
 
@@ -16,17 +15,11 @@ const STAPLES: Record<MuscleGroup, [beginner: string, experienced: string]> = {
 };
 const LARGEST_FIRST = Object.keys(STAPLES) as MuscleGroup[];
 
-const MOST_GROUPS_NAMED = 3;
 const WORKOUTS_RECALLED = 30;
 
 /** Enough to balance each group. A workout for many groups does half, and leaves half for later. */
 export const setsPerGroup = (groups: readonly MuscleGroup[]) =>
   BALANCED_SETS.least / (groups.length > MOST_GROUPS_NAMED ? 2 : 1);
-
-function labelFor(groups: readonly MuscleGroup[]): string {
-  if (groups.length <= MOST_GROUPS_NAMED) return capitalize(listOf(groups));
-  return groups.includes('legs') ? 'Full body' : 'Upper body';
-}
 
 interface Lifter {
   level: Level;
@@ -52,5 +45,5 @@ export function workoutForGroups(groups: readonly MuscleGroup[], lifter: Lifter)
       reps: String(own?.reps ?? 10),
     };
   });
-  return { label: labelFor(groups), exercises };
+  return { label: describeGroups(groups), exercises };
 }

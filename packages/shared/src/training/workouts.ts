@@ -14,10 +14,7 @@ export interface BestSet {
   singleKg: number;
 }
 
-/**
- * The little that PRs, points and badges need of a workout. It is plain JSON and depends on nothing
- * but the workout, so it can be stored beside it.
- */
+/** The little that PRs, points and badges need of a workout. */
 export interface WorkoutDigest {
   id: string;
   date: string;

@@ -31,3 +31,9 @@ export const listOf = (items: readonly string[]) =>
 /** "Today · 100 kg", leaving out the parts that are absent. */
 export const dotted = (...parts: (string | false | undefined)[]) =>
   parts.filter(Boolean).join(' · ');
+
+/** "200.1 MB; the limit is 200 MB". Rounded up, so that no file reads as being at the limit. */
+export function describeOversize(bytes: number, limitBytes: number): string {
+  const megabytes = (size: number) => formatNumber(Math.ceil((size / 1024 ** 2) * 10) / 10);
+  return `${megabytes(bytes)} MB; the limit is ${megabytes(limitBytes)} MB`;
+}
