@@ -61,6 +61,30 @@ CREATE TABLE "verifications" (
 );
 --> statement-breakpoint
 ALTER TABLE "verifications" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "ai_usage" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"requests" integer NOT NULL,
+	"resets_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "ai_usage" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "challenge_entries" (
+	"user_id" uuid NOT NULL,
+	"challenge_id" text NOT NULL,
+	"display_name" text NOT NULL,
+	"value" double precision NOT NULL,
+	CONSTRAINT "challenge_entries_user_id_challenge_id_pk" PRIMARY KEY("user_id","challenge_id")
+);
+--> statement-breakpoint
+ALTER TABLE "challenge_entries" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "challenge_tallies" (
+	"challenge_id" text NOT NULL,
+	"whole_value" double precision NOT NULL,
+	"members" integer NOT NULL,
+	CONSTRAINT "challenge_tallies_challenge_id_whole_value_pk" PRIMARY KEY("challenge_id","whole_value")
+);
+--> statement-breakpoint
+ALTER TABLE "challenge_tallies" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "media" (
 	"path" text PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -89,14 +113,20 @@ CREATE TABLE "records" (
 ALTER TABLE "records" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 ALTER TABLE "credentials" ADD CONSTRAINT "credentials_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ai_usage" ADD CONSTRAINT "ai_usage_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "challenge_entries" ADD CONSTRAINT "challenge_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media" ADD CONSTRAINT "media_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "records" ADD CONSTRAINT "records_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "credentials_by_user" ON "credentials" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_by_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "challenge_entries_by_value" ON "challenge_entries" USING btree ("challenge_id","value" DESC NULLS FIRST,"display_name");--> statement-breakpoint
 CREATE INDEX "media_by_user" ON "media" USING btree ("user_id");--> statement-breakpoint
-CREATE INDEX "records_by_cursor" ON "records" USING btree ("user_id","cursor");--> statement-breakpoint
+CREATE INDEX "records_by_cursor" ON "records" USING btree ("user_id","cursor") WHERE "records"."cursor" > 0;--> statement-breakpoint
 CREATE INDEX "records_by_day" ON "records" USING btree ("user_id","type","day") WHERE "records"."day" is not null;--> statement-breakpoint
 CREATE INDEX "records_with_media" ON "records" USING btree ("user_id") WHERE "records"."media_paths" is not null;--> statement-breakpoint
 CREATE POLICY "own_rows_only" ON "users" AS PERMISSIVE FOR ALL TO public USING ("users"."id" = (select nullif(current_setting('midfoot.user_id', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "own_rows_only" ON "ai_usage" AS PERMISSIVE FOR ALL TO public USING ("ai_usage"."user_id" = (select nullif(current_setting('midfoot.user_id', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "own_rows_only" ON "challenge_entries" AS PERMISSIVE FOR ALL TO public USING ("challenge_entries"."user_id" = (select nullif(current_setting('midfoot.user_id', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "anyone_may_count" ON "challenge_tallies" AS PERMISSIVE FOR SELECT TO public USING (true);--> statement-breakpoint
 CREATE POLICY "own_rows_only" ON "media" AS PERMISSIVE FOR ALL TO public USING ("media"."user_id" = (select nullif(current_setting('midfoot.user_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "own_rows_only" ON "records" AS PERMISSIVE FOR ALL TO public USING ("records"."user_id" = (select nullif(current_setting('midfoot.user_id', true), '')::uuid));
