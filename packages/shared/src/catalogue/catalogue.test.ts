@@ -95,7 +95,7 @@ describe('search', () => {
   test('recent exercises come first, the latest at the top', () => {
     const recent = ['Hammer Curl', 'Squat', 'Cable Curl'];
     const names = (query: string) => searchExercises(query, { recent }).map(({ name }) => name);
-    expect(names('').slice(0, 4)).toEqual([...recent, 'Ab Wheel']);
+    expect(names('').slice(0, 4)).toEqual([...recent, 'Ab Scissors']);
     expect(names('curl').slice(0, 2)).toEqual(['Hammer Curl', 'Cable Curl']);
   });
 
