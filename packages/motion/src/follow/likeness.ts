@@ -97,12 +97,14 @@ export interface Scene extends Size {
   liftType: LiftType;
 }
 
+export const hasHandsUp = (joints: Keypoint[]) =>
+  middleOf(joints, 'wrist').y < middleOf(joints, 'shoulder').y + bodySize(joints) / 10;
+
 /** How much this person looks like the one being filmed: large, plain to see and central. */
 export function prominence(joints: Keypoint[], { width, liftType }: Scene): number {
   const size = bodySize(joints);
   const offCentre = Math.min(1, Math.abs((2 * middleOf(joints, 'hip').x) / width - 1));
-  const handsHang = middleOf(joints, 'wrist').y > middleOf(joints, 'shoulder').y + size / 10;
-  const posture = liftType === 'bench' && handsHang ? 0.2 : 1;
+  const posture = liftType === 'bench' && !hasHandsUp(joints) ? 0.2 : 1;
   const sureness = Math.min(1, presence(joints) / 0.7) ** 2;
   return size * sureness * (1 - 0.6 * offCentre ** 2) * posture;
 }

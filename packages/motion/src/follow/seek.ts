@@ -3,7 +3,16 @@ import type { Crop } from '../pose/estimator';
 import { distance } from '../scoring/body/geometry';
 import { clamp } from '../scoring/series';
 import { otherFraming } from './framing';
-import { along, bodySize, leftTheSpot, liesBetween, likeness, presence } from './likeness';
+import {
+  along,
+  bodySize,
+  hasHandsUp,
+  leftTheSpot,
+  liesBetween,
+  likeness,
+  presence,
+} from './likeness';
+import { belowSpotter, hasSpottersTrunk, withoutStrayArms } from './on-the-bench';
 import { outfitChange } from './outfit';
 import type { Reel, Sighting } from './reel';
 
@@ -53,20 +62,30 @@ function combine(first: Sighting, second: Sighting): Sighting {
     const b = second.joints[at] ?? a;
     const surer = b.score > a.score ? b : a;
     if (distance(a, b) > near) return surer;
-    return { ...surer, ...along(a, b, b.score ** 2 / (a.score ** 2 + b.score ** 2)) };
+    return { ...surer, ...along(a, b, b.score ** 2 / (a.score ** 2 + b.score ** 2 || 1)) };
   });
   return { ...first, joints };
 }
 
-async function lookFor(reel: Reel, index: number, crop: Crop, known: Sighting[]) {
+/** When someone else takes the model's attention, it looks again without them. */
+async function lookFor(reel: Reel, index: number, crop: Crop, known: Known) {
+  // Someone who chose the wrong lift, or has sat up, is not held to a bench press's shape.
+  const benching = reel.liftType === 'bench' && known.some(({ joints }) => hasHandsUp(joints));
+  const isSpotter = (person: Sighting) => benching && hasSpottersTrunk(person, known);
+  const isStranger = (person: Sighting) =>
+    presence(person.joints) > PLAIN_PRESENCE && resemblance(person, known) <= SAME_PERSON;
   const people = await reel.look(index, crop);
   const [surest] = people;
-  const distracted =
-    surest && presence(surest.joints) > PLAIN_PRESENCE && resemblance(surest, known) <= SAME_PERSON;
-  return recognise(
-    distracted ? [...people, ...(await reel.look(index, crop, surest))] : people,
+  if (surest && isSpotter(surest)) {
+    people.push(...(await reel.look(index, belowSpotter(crop, known[0]))));
+  } else if (surest && isStranger(surest)) {
+    people.push(...(await reel.look(index, crop, surest)));
+  }
+  const found = recognise(
+    people.filter((person) => !isSpotter(person)),
     known,
   );
+  return found && benching ? withoutStrayArms(found) : found;
 }
 
 /** Neighbours that agree are a second opinion already, but they may all have a spotter's arms. */

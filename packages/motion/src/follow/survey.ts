@@ -2,13 +2,14 @@
 // is shown the whole frame and parts of it, at several moments.
 import type { Crop } from '../pose/estimator';
 import type { Reel, Sighting } from './reel';
-import { BENCH_TILT, cropAround } from './framing';
+import { BENCH_TILT, cropAround, otherFraming } from './framing';
 import { likeness, presence, prominence } from './likeness';
 import { resemblance } from './seek';
 import { STRIDE } from './trail';
 
 /** Shares of the clip. Its ends often show someone at the phone. */
 const MOMENTS = [0.26, 0.44, 0.62, 0.8];
+const SPARE_MOMENTS = [0.08, 0.17, 0.53, 0.92];
 const WORTH_A_LOOK = 0.3;
 const SURELY_A_PERSON = 0.42;
 const MOST_CLOSE_LOOKS = 8;
@@ -39,13 +40,17 @@ function partsOf({ width, height, mirrored, liftType }: Reel, moment: number): C
 
 /** A first glance can join one person's legs to another's arms; a look centred on them rarely does. */
 async function lookCloser(reel: Reel, glance: Sighting): Promise<Sighting[]> {
-  const people = await reel.look(glance.index, cropAround(glance.joints, reel));
-  return people.slice(0, 1).filter(({ joints }) => presence(joints) > SURELY_A_PERSON);
+  const crop = cropAround(glance.joints, reel);
+  const crops =
+    reel.liftType === 'bench' ? [crop, otherFraming(crop, glance.joints, reel)] : [crop];
+  const looks = await Promise.all(crops.map((framing) => reel.look(glance.index, framing)));
+  return looks
+    .flatMap((people) => people.slice(0, 1))
+    .filter(({ joints }) => presence(joints) > SURELY_A_PERSON);
 }
 
-/** One person may be listed several times. */
-export async function surveyPeople(reel: Reel): Promise<Candidate[]> {
-  const looks = MOMENTS.flatMap((share, moment) =>
+async function peopleAt(reel: Reel, moments: number[]): Promise<Sighting[]> {
+  const looks = moments.flatMap((share, moment) =>
     partsOf(reel, moment).map((crop) =>
       reel.look(Math.floor((share * reel.frames.length) / STRIDE) * STRIDE, crop),
     ),
@@ -60,7 +65,13 @@ export async function surveyPeople(reel: Reel): Promise<Candidate[]> {
       .every((other) => other.index !== index || likeness(joints, other.joints, 0) < 0.6),
   );
   const closer = distinct.slice(0, MOST_CLOSE_LOOKS).map((glance) => lookCloser(reel, glance));
-  const people = (await Promise.all(closer)).flat();
+  return (await Promise.all(closer)).flat();
+}
+
+/** One person may be listed several times. */
+export async function surveyPeople(reel: Reel): Promise<Candidate[]> {
+  const people = await peopleAt(reel, MOMENTS);
+  if (people.length === 0) people.push(...(await peopleAt(reel, SPARE_MOMENTS)));
   return people.map((start) => {
     // A passer-by is seen at one moment only.
     const stays = people.some(

@@ -1,7 +1,7 @@
+// Finding round things in a frame, and following one into the next.
 import { setImmediate } from 'node:timers/promises';
 import { range } from 'd3-array';
 import { clamp } from '../scoring/series';
-// Finding round things in a frame, and following one into the next.
 import type { Point } from '../tracks';
 import type { Frame } from '../video/frame';
 import {

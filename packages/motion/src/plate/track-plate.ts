@@ -3,7 +3,7 @@ import type { Followed } from '../follow/lifter';
 import { bodySize } from '../follow/likeness';
 import { distance } from '../scoring/body/geometry';
 import type { RepTimes } from '../scoring/reps/rep';
-import { median } from '../scoring/series';
+import { median, spread } from '../scoring/series';
 import type { PlateTrack } from '../tracks';
 import { during, type Frame, nearestTo } from '../video/frame';
 import { cameraShift } from './camera-shift';
@@ -22,7 +22,7 @@ import {
 const REACH = 0.8;
 const MOST_TRIED = 3;
 const UNMISTAKABLE_RIM = 0.55;
-/** As a share of the rep's range. Past it, the path would be the camera's as much as the bar's. */
+/** As a share of the bar's range. Past it, the path would be the camera's as much as the bar's. */
 const MOST_CAMERA_SHIFT = 0.12;
 
 /** One disc per object: its outermost clear ring, since a smaller plate is often loaded outside. */
@@ -49,7 +49,7 @@ function isCameraSteady(frames: Frame[], path: Disc[], rep: RepTimes, trunk: num
     nearestTo(frames, to.atSec),
     (place) => Math.abs(place.x - from.x) < trunk,
   );
-  return Math.hypot(x, y) < MOST_CAMERA_SHIFT * distance(from, to);
+  return Math.hypot(x, y) < MOST_CAMERA_SHIFT * spread(path.map((disc) => disc.y));
 }
 
 /** The plate's path through the set, or `null` where it could be wrong. */
