@@ -13,6 +13,8 @@ import {
 
 test('acceptance 11: challenge', async ({ page, lifter }) => {
   const today = localDay(Date.now());
+  // So that the week cannot end under the test.
+  await page.clock.setSystemTime(new Date(`${today}T12:00`));
   const { challenges } = await lifter.ok('GET', `/challenges?today=${today}`);
   const { id, title } = challenges.find(({ metric }) => metric === 'cardioKm');
   const rival = await onboardedLifter(APP_URL, { displayName: 'Bo' });

@@ -2,7 +2,8 @@ import { localDay, shiftDay } from '@midfoot/shared';
 import { button, expect, expectUsable, field, tab, test, text } from './support';
 import { addExercise, logFirstSet, setRow } from './support/training';
 
-const daysAgo = (days) => shiftDay(localDay(Date.now()), -days);
+const TODAY = localDay(Date.now());
+const daysAgo = (days) => shiftDay(TODAY, -days);
 
 const pastWorkout = () => ({
   id: 'leg-day',
