@@ -1,6 +1,7 @@
 import { liftKey } from '../catalogue';
 import type { BodyEntry, CardioEntry, Workout } from '../contracts';
 import { shiftDay } from '../dates';
+import { unlikelySet } from '../logging';
 import { BODY_METRICS, bodyValue } from '../training';
 import { differByTimeZone } from './readers/ids';
 import type { Logs } from './reading';
@@ -60,7 +61,9 @@ function notLogged<Entry extends Dated>(
   );
 }
 
-const setCount = ({ exercises }: Workout) => exercises.flatMap(({ sets }) => sets).length;
+// An unlikely set that the log lacks was left out on purpose.
+const likelySetCount = ({ exercises }: Workout) =>
+  exercises.flatMap(({ sets }) => sets).filter((set) => !unlikelySet(set, 'kg')).length;
 
 // By reps, since the unit of the weights may be still to be asked.
 const setsOfLift = ({ exercises }: Workout, name: string) =>
@@ -76,7 +79,7 @@ function grownSince(inFile: readonly Workout[], logged: readonly Workout[]): Wor
     const part = unedited.get(whole.id);
     const hasGrown =
       part &&
-      setCount(whole) > setCount(part) &&
+      likelySetCount(whole) > likelySetCount(part) &&
       part.exercises.every(({ name }) =>
         setsOfLift(whole, name).startsWith(setsOfLift(part, name)),
       );
