@@ -99,6 +99,14 @@ describe('search', () => {
     expect(names('curl').slice(0, 2)).toEqual(['Hammer Curl', 'Cable Curl']);
   });
 
+  test.each(['squat', 'sqaut'])(
+    '"%s" puts squats ahead of a recent lift with such an alias',
+    (query) => {
+      const found = searchExercises(query, { recent: ['Clean', 'Zercher Squat'] });
+      expect(found.slice(0, 2).map(({ name }) => name)).toEqual(['Squat', 'Zercher Squat']);
+    },
+  );
+
   test.each(['xylophone', '(('])('"%s" finds nothing', (query) => {
     expect(searchExercises(query)).toEqual([]);
   });

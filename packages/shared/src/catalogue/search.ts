@@ -50,9 +50,9 @@ function startsRoughlyWith(word: string, typed: string): boolean {
 const startsWith = (word: string, typed: string) => word.startsWith(typed);
 
 /**
- * The exercises that match, in any word order and with gym shorthand: the exact name, then recent
- * ones, then the closest. Typos are forgiven when nothing matches as typed. An empty query lists
- * everything, recent ones and then A to Z.
+ * The exercises that match, in any word order and with gym shorthand: the whole name, then those
+ * with the words in their name, recent ones first. Typos are forgiven when nothing matches as
+ * typed. An empty query lists everything, recent ones and then A to Z.
  */
 export function searchExercises(
   query: string,
@@ -75,10 +75,13 @@ export function searchExercises(
     });
 
   const asTyped = matching(startsWith);
-  return sortBy(asTyped.length ? asTyped : matching(startsRoughlyWith), (exercise) => [
-    isExact(exercise) ? 0 : 1,
+  const fits = asTyped.length ? startsWith : startsRoughlyWith;
+  const isWholeName = ({ name }: Exercise) =>
+    runTogether.some((typed) => fits(typed, wordsOf(name).join('')));
+  return sortBy(asTyped.length ? asTyped : matching(fits), (exercise) => [
+    isExact(exercise) ? 0 : isWholeName(exercise) ? 1 : 2,
+    isIn(searchable(exercise).inName, fits) ? 0 : 1,
     recency(exercise),
-    isIn(searchable(exercise).inName, asTyped.length ? startsWith : startsRoughlyWith) ? 0 : 1,
     exercise.name.split(/[ -]/).length,
   ]);
 }
