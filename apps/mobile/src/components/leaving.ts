@@ -1,6 +1,7 @@
 import { router, useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
+import { guardBrowserExits } from '@/platform/browser-history';
 import { confirm } from './dialog-queue';
 
 /** Back, or Home when the screen was opened by a link. */
@@ -20,11 +21,17 @@ export const confirmDiscard = () =>
 /** Asks before a screen with unsaved changes is left. Call the result once they are saved. */
 export function useDiscardGuard(unsaved: boolean): () => void {
   const navigation = useNavigation();
-  const saved = useRef(false);
+  const mayLeave = useRef(false);
   usePreventRemove(unsaved, async ({ data }) => {
-    if (saved.current || (await confirmDiscard())) navigation.dispatch(data.action);
+    if (!mayLeave.current && !(await confirmDiscard())) return;
+    mayLeave.current = true;
+    navigation.dispatch(data.action);
   });
+  useEffect(
+    () => (unsaved ? guardBrowserExits(() => !mayLeave.current, goBack) : undefined),
+    [unsaved],
+  );
   return () => {
-    saved.current = true;
+    mayLeave.current = true;
   };
 }

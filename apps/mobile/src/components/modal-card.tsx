@@ -1,4 +1,4 @@
-import type { ComponentType } from 'react';
+import type { ComponentType, ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FormScrollView } from '@/platform/form-scroll-view';
@@ -8,13 +8,14 @@ import { IconButton } from './button';
 import { FadeIn } from './fade-in';
 import { Text } from './text';
 
+interface ModalCardProps extends LayerProps {
+  layer: ComponentType<LayerProps>;
+  /** Stays in view while the rest scrolls. */
+  footer?: ReactNode;
+}
+
 /** The centred card over a scrim that sheets and dialogs share. */
-export function ModalCard({
-  title,
-  onClose,
-  children,
-  layer: Layer,
-}: LayerProps & { layer: ComponentType<LayerProps> }) {
+export function ModalCard({ title, onClose, children, footer, layer: Layer }: ModalCardProps) {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   return (
@@ -34,9 +35,14 @@ export function ModalCard({
             </Text>
             <IconButton icon="close" label="Close" tone="soft" onPress={onClose} />
           </View>
-          <FormScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+          <FormScrollView
+            tabIndex={footer ? 0 : undefined}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.body}
+          >
             {children}
           </FormScrollView>
+          {footer && <View style={styles.footer}>{footer}</View>}
         </FadeIn>
       </KeyboardAvoidingView>
     </Layer>
@@ -66,5 +72,6 @@ const useStyles = themedStyles((palette) => ({
     paddingTop: space.sm,
   },
   title: { flex: 1, paddingVertical: 10 },
+  footer: { padding: space.lg, paddingTop: 0 },
   body: { gap: space.lg, padding: space.lg, paddingTop: space.xs },
 }));
