@@ -20,7 +20,7 @@ interface ButtonProps extends Omit<TouchableProps, 'children'> {
   busy?: boolean;
   /** A small pill for headers and rows. It still takes a full-size touch. */
   compact?: boolean;
-  /** Shares a row equally with its neighbours. */
+  /** Shares an `Inline wrap` with one neighbour, or takes a line when its label needs that. */
   grow?: boolean;
 }
 
@@ -48,7 +48,13 @@ export function Button({
       <View style={[styles.face, compact && styles.compact, styles[kind]]}>
         {busy && <ActivityIndicator aria-hidden size="small" color={palette[tone]} />}
         {icon && !busy && <Icon name={icon} size={compact ? 16 : 19} tone={tone} />}
-        <Text kind={compact ? 'label' : 'strong'} tone={tone} centered style={styles.label}>
+        <Text
+          kind={compact ? 'label' : 'strong'}
+          tone={tone}
+          centered
+          maxFontSizeMultiplier={compact ? 1.3 : 2}
+          style={styles.label}
+        >
           {label}
         </Text>
       </View>
@@ -92,7 +98,7 @@ const useStyles = themedStyles((palette) => ({
     justifyContent: 'center',
     borderRadius: corner.control,
   },
-  grow: { flex: 1 },
+  grow: { flexGrow: 1, flexShrink: 1, minWidth: '48%' },
   iconOnly: { alignItems: 'center', borderRadius: corner.round },
   face: {
     minHeight: 48,

@@ -40,21 +40,17 @@ export function Row({ title, detail, icon, tone, leading, value, control, onPres
   const content = (
     <>
       {icon ? <IconTile name={icon} tone={tone} /> : leading}
-      <Column gap="none" grow>
-        <Text kind="strong">{title}</Text>
-        {detail ? (
-          <Text kind="small" tone="faint">
-            {detail}
-          </Text>
-        ) : null}
-      </Column>
-      {typeof value === 'string' ? (
-        <Text tone="soft" style={styles.value}>
-          {value}
-        </Text>
-      ) : (
-        value
-      )}
+      <View style={styles.middle}>
+        <Column gap="none" style={styles.words}>
+          <Text kind="strong">{title}</Text>
+          {detail ? (
+            <Text kind="small" tone="faint">
+              {detail}
+            </Text>
+          ) : null}
+        </Column>
+        {typeof value === 'string' ? <Text tone="soft">{value}</Text> : value}
+      </View>
       {onPress && !control && <Icon name="chevron-forward" size={18} tone="faint" />}
     </>
   );
@@ -84,6 +80,14 @@ export const useRowStyles = themedStyles((palette) => ({
     paddingHorizontal: space.lg,
     paddingVertical: 10,
   },
-  value: { maxWidth: '50%', textAlign: 'right' },
+  // A value that would squeeze the words, as it does in large text, goes under them.
+  middle: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.md,
+  },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 112 },
   control: { flexDirection: 'row', alignItems: 'center', paddingRight: space.sm },
 }));

@@ -18,7 +18,7 @@ export function ScreenHeader({ title, tab, actions, onBack = goBack }: ScreenHea
   return (
     <View style={[styles.bar, tab && styles.tabBar]}>
       {!tab && (
-        <View style={styles.side}>
+        <View style={[styles.side, styles.start]}>
           <IconButton icon="chevron-back" size={26} label="Go back" onPress={onBack} />
         </View>
       )}
@@ -27,12 +27,12 @@ export function ScreenHeader({ title, tab, actions, onBack = goBack }: ScreenHea
         aria-level={1}
         kind={tab ? 'display' : 'heading'}
         numberOfLines={1}
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={tab ? 1 : 1.3}
         style={styles.title}
       >
         {title}
       </Text>
-      <View style={[styles.side, styles.actions]}>{actions}</View>
+      <View style={[styles.side, styles.end]}>{actions || <View style={styles.noAction} />}</View>
     </View>
   );
 }
@@ -48,6 +48,9 @@ const styles = StyleSheet.create({
   },
   tabBar: { minHeight: 64, paddingLeft: space.lg },
   title: { flexShrink: 1 },
-  side: { flexGrow: 1, minWidth: TOUCH + space.lg, flexDirection: 'row', alignItems: 'center' },
-  actions: { minWidth: TOUCH + space.sm, justifyContent: 'flex-end' },
+  side: { flexGrow: 1, flexDirection: 'row', alignItems: 'center' },
+  // With one icon or none at the end, both sides are as wide, and so the title is centred.
+  start: { paddingRight: space.sm },
+  end: { justifyContent: 'flex-end' },
+  noAction: { width: TOUCH },
 });

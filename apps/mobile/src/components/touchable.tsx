@@ -41,13 +41,19 @@ export function Touchable({
       role="button"
       disabled={disabled}
       onPress={press}
-      style={({ pressed }) => [style, pressed && styles[feedback], disabled && styles.disabled]}
+      style={({ pressed }) => [
+        styles.control,
+        style,
+        pressed && styles[feedback],
+        disabled && styles.disabled,
+      ]}
       {...rest}
     />
   );
 }
 
 const useStyles = themedStyles((palette) => ({
+  control: { userSelect: 'none' },
   shrink: { opacity: 0.8, transform: [{ scale: 0.97 }] },
   fill: { backgroundColor: palette.pressed },
   disabled: { opacity: DISABLED_OPACITY },

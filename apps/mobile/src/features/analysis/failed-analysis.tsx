@@ -21,7 +21,7 @@ export function FailedAnalysis({ analysis }: { analysis: FormAnalysis }) {
       footer={
         <>
           <RequestProblem error={retry.error} />
-          <Inline>
+          <Inline wrap>
             <Button
               grow
               kind={needsNewClip ? 'primary' : 'secondary'}

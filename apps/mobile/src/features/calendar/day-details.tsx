@@ -37,7 +37,7 @@ export function DayDetails({ date, isToday, workouts, cardio, suggestion }: Cale
         </Text>
       )}
       {date < today && (
-        <Inline>
+        <Inline wrap>
           <Button
             grow
             kind="secondary"

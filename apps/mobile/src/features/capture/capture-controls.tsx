@@ -36,7 +36,7 @@ export function CaptureControls({ capture }: { capture: Capture }) {
   return (
     <>
       <CaptureNotice capture={capture} />
-      <Inline>
+      <Inline wrap>
         <Button
           grow
           kind="secondary"

@@ -35,7 +35,7 @@ export function WorkoutScreen() {
       width="form"
       // Nothing is in the header: a double tap on Finish or Save would land on it.
       footer={
-        <Inline>
+        <Inline wrap>
           <Button
             kind="secondary"
             icon="create-outline"

@@ -78,7 +78,7 @@ export function OnboardingScreen() {
     <Screen
       width="form"
       footer={
-        <Inline>
+        <Inline wrap>
           {back && <Button grow kind="secondary" label="Back" repeatable onPress={back} />}
           <Button
             grow

@@ -5,7 +5,7 @@ import { openCompare } from '@/features/compare/pair';
 /** The two things to do with a pair of photos, starting from this one. */
 export function PairButtons({ photoId }: { photoId?: string }) {
   return (
-    <Inline>
+    <Inline wrap>
       <Button
         grow
         kind="secondary"

@@ -68,7 +68,7 @@ function PlanForm({ saved }: { saved?: Plan }) {
         />
       ))}
       <Divider />
-      <Inline>
+      <Inline wrap>
         <Button
           grow
           kind="secondary"

@@ -131,7 +131,7 @@ export function PlanDayEditor({ control, index, onRemove }: PlanDayEditorProps) 
           ))}
         </Column>
       )}
-      <Inline>
+      <Inline wrap>
         <Button
           grow
           kind="secondary"

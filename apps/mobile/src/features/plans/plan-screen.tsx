@@ -20,7 +20,7 @@ export function PlanScreen() {
       title="Plan"
       width="form"
       footer={
-        <Inline>
+        <Inline wrap>
           <Button
             grow={isScheduled}
             kind="secondary"

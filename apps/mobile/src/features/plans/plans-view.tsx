@@ -9,7 +9,7 @@ export function PlansView() {
   const week = useScheduledWeek();
   return (
     <Scroll>
-      <Inline>
+      <Inline wrap>
         <Button
           grow
           icon="sparkles"

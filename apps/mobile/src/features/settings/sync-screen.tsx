@@ -45,7 +45,7 @@ function ParkedChange({ entry }: { entry: Entry }) {
           {entry.problem}
         </Text>
       </Column>
-      <Inline>
+      <Inline wrap>
         <Button grow kind="destructive" label="Discard" onPress={discard} />
         <Button grow kind="secondary" label="Try again" onPress={() => resendParked(entry)} />
       </Inline>

@@ -33,7 +33,7 @@ const COMPLETE = 'Warm-up complete';
 function Controls({ paused }: { paused: boolean }) {
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   return (
-    <Inline>
+    <Inline wrap>
       <Button
         grow
         icon={paused ? 'play' : 'pause'}

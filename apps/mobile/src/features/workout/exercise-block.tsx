@@ -88,7 +88,7 @@ export function ExerciseBlock({ exercise, index, recordKey, controls }: Exercise
           />
         ))}
       </View>
-      <Inline>
+      <Inline wrap>
         <Button
           compact
           grow

@@ -61,7 +61,7 @@ export function WorkoutEditor(props: WorkoutEditorProps) {
         />
       ))}
       {draft.exercises.length ? (
-        <Inline>
+        <Inline wrap>
           <Button grow kind="secondary" icon="add" label="Add exercise" onPress={add} />
           <ReorderButton
             subject="exercises"

@@ -43,7 +43,7 @@ export function PlanReview({ preview, onSaved, onStartAgain }: PlanReviewProps) 
             label="Save and schedule"
             onPress={() => save({ schedule: true })}
           />
-          <Inline>
+          <Inline wrap>
             <Button grow kind="secondary" label="Start again" onPress={onStartAgain} />
             <Button
               grow
