@@ -134,3 +134,15 @@ it('lets a phone whose clock is a day behind overwrite what it has seen', async 
   await slow.sync();
   expect(await lifter.list('workout')).toMatchObject([workout(0, 105)]);
 });
+
+it('gives screens nothing to redraw when a pull brings back the phone’s own edit', async () => {
+  const device = new SimulatedPhone(await server.signUp(), Date.now);
+  device.replica.edit('workout', [{ ...workout(0, 100), notes: undefined }]);
+  const shown = device.replica.list('workout');
+
+  await device.sync();
+
+  expect(device.replica.position.cursor).toBeGreaterThan(0);
+  expect(device.replica.outstanding()).toEqual([]);
+  expect(device.replica.list('workout')).toBe(shown);
+});

@@ -1,6 +1,7 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import { View } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 import { corner, usePalette, type StateTone, type Tone } from '@/theme';
+import { useTones } from './text';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
@@ -16,8 +17,17 @@ export function Icon({
   size?: number;
   tone?: Tone;
 }) {
-  const palette = usePalette();
-  return <Ionicons aria-hidden name={name} size={size} color={palette[tone]} />;
+  const tones = useTones();
+  // The font is loaded at start-up, so the library's component, which waits for it, is only a cost.
+  return (
+    <Text
+      aria-hidden
+      allowFontScaling={false}
+      style={[styles.glyph, tones[tone], { fontSize: size }]}
+    >
+      {String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
+    </Text>
+  );
 }
 
 /** An icon on a small square, tinted when it tells a state. */
@@ -31,18 +41,15 @@ export function IconTile({
   size?: number;
 }) {
   const palette = usePalette();
+  const backgroundColor = tone ? palette.tint[tone] : palette.field;
   return (
-    <View
-      style={{
-        width: size,
-        height: size,
-        alignItems: 'center',
-        justifyContent: 'center',
-        borderRadius: corner.control,
-        backgroundColor: tone ? palette.tint[tone] : palette.field,
-      }}
-    >
+    <View style={[styles.tile, { width: size, height: size, backgroundColor }]}>
       <Icon name={name} size={size / 2} tone={tone ?? 'ink'} />
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  glyph: { fontFamily: Ionicons.getFontFamily(), userSelect: 'none' },
+  tile: { alignItems: 'center', justifyContent: 'center', borderRadius: corner.control },
+});

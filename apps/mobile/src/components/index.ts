@@ -1,4 +1,5 @@
 export * from './banner';
+export * from './below-fold';
 export * from './button';
 export * from './card';
 export * from './cell-input';
@@ -28,4 +29,3 @@ export * from './text';
 export * from './toast';
 export * from './touchable';
 export * from './two-columns';
-export * from './use-width';

@@ -39,7 +39,7 @@ const styles = StyleSheet.create({
   tabular: { fontVariant: ['tabular-nums'] },
 });
 
-const useTones = themedStyles((palette) => ({
+export const useTones = themedStyles((palette) => ({
   ink: { color: palette.ink },
   soft: { color: palette.soft },
   faint: { color: palette.faint },

@@ -5,6 +5,7 @@ import {
   type RecordType,
   type WireRecord,
 } from '@midfoot/shared';
+import stableJson from 'fast-json-stable-stringify';
 
 interface Version {
   id: string;
@@ -32,6 +33,9 @@ const newestFirst = (a: Dated, b: Dated) =>
   chronologically(b.date ?? b.takenAt ?? '', a.date ?? a.takenAt ?? '') ||
   chronologically(b.startedAt ?? b.createdAt ?? '', a.startedAt ?? a.createdAt ?? '') ||
   chronologically(b.id, a.id);
+
+const isSameVersion = (a: Version, b: Version) =>
+  a.updatedAt === b.updatedAt && stableJson(a) === stableJson(b);
 
 /** One account's records on one device: read from memory, and saved through `persist`. */
 export class Replica {
@@ -93,7 +97,9 @@ export class Replica {
       const held = this.entries.get(keyOf(type, record.id));
       // Once the server has had an edit, its word on it is final, whatever the stamps say.
       const heldWins = held && held.state !== 'sent' && held.record.updatedAt > record.updatedAt;
-      if (!heldWins) this.put({ type, record });
+      if (heldWins) continue;
+      // The echo of our own push keeps the record's identity, so that no screen redraws for it.
+      this.put({ type, record: held && isSameVersion(held.record, record) ? held.record : record });
     }
     this.moveTo(position);
     this.onChange();
@@ -121,9 +127,9 @@ export class Replica {
 
   private store(type: RecordType, id: string, entry: Entry | undefined) {
     const key = keyOf(type, id);
+    if (entry?.record !== this.entries.get(key)?.record) this.lists.delete(type);
     if (entry) this.entries.set(key, entry);
     else this.entries.delete(key);
-    this.lists.delete(type);
     this.waiting = undefined;
     this.persist(key, entry);
   }

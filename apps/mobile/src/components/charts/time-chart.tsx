@@ -7,9 +7,9 @@ import { Card } from '../card';
 import { Column } from '../layout';
 import { Segmented } from '../segmented';
 import { Text } from '../text';
-import { useWidth } from '../use-width';
 import { ChartFrame } from './chart-frame';
 import { dotsPath, linePath, nearestTo, PLOT, timeAxis, valueScale, type Spot } from './geometry';
+import { useChartWidth } from './use-chart-width';
 import type { ChartRange } from './use-range';
 
 export interface ChartPoint extends DatedValue {
@@ -109,7 +109,7 @@ function Plot<Point extends ChartPoint>({
   describe,
 }: TimeChartProps<Point> & { first: Point; last: Point }) {
   const palette = usePalette();
-  const [width, onLayout] = useWidth();
+  const [width, onLayout] = useChartWidth();
   const [touched, setTouched] = useState<Point>();
 
   const values = [...points, ...(trend ?? [])].map(({ value }) => toAxis(value));

@@ -4,9 +4,9 @@ import { Rect } from 'react-native-svg';
 import { usePalette } from '@/theme';
 import { Stat } from '../figures';
 import { Column } from '../layout';
-import { useWidth } from '../use-width';
 import { ChartFrame } from './chart-frame';
 import { nearestTo, PLOT, valueScale } from './geometry';
+import { useChartWidth } from './use-chart-width';
 
 const WEEKS = 12;
 const WEEKS_PER_LABEL = 3;
@@ -25,7 +25,7 @@ interface WeekChartProps {
 /** Weekly totals as bars. The figure above them is the touched week's, or else this week's. */
 export function WeekChart({ label, weeks, unit = '', decimals = 0 }: WeekChartProps) {
   const palette = usePalette();
-  const [width, onLayout] = useWidth();
+  const [width, onLayout] = useChartWidth();
   const [litWeeksAgo, setLitWeeksAgo] = useState(0);
 
   const y = valueScale([0, ...weeks.map(({ value }) => value)]);

@@ -1,5 +1,4 @@
 import type { FormAnalysis } from '@midfoot/shared';
-import { useDeferredValue } from 'react';
 import { StyleSheet } from 'react-native';
 import { Text } from '@/components';
 import { space } from '@/theme';
@@ -16,10 +15,8 @@ function Chapter({ title }: { title: string }) {
   );
 }
 
-/** The long lower part of an analysis, which is drawn after the score and the replay. */
+/** The long lower part of an analysis. */
 export function Advice({ analysis }: { analysis: FormAnalysis }) {
-  const isDue = useDeferredValue(true, false);
-  if (!isDue) return null;
   return (
     <>
       <SinceLastTime analysis={analysis} />

@@ -9,7 +9,7 @@ import { router } from 'expo-router';
 import { useRef, useState } from 'react';
 import { StyleSheet, useWindowDimensions, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Button, Column, Inline, Screen, Scroll } from '@/components';
+import { BelowFold, Button, Column, Inline, Screen, Scroll } from '@/components';
 import { openCompare } from '@/features/compare/pair';
 import { DeleteButton } from '@/features/media/delete-button';
 import { usePlayback } from '@/features/replay/playback';
@@ -113,16 +113,18 @@ export function AnalysisDetail({ analysis, atSec }: { analysis: FormAnalysis; at
               <LooksLike analysis={analysis} />
             </Column>
             {!twoColumns && replay}
-            {measurement && (
-              <Findings
-                measurement={measurement}
-                onShow={(chosen) => {
-                  show(chosen);
-                  revealReplay();
-                }}
-              />
-            )}
-            <Advice analysis={analysis} />
+            <BelowFold>
+              {measurement && (
+                <Findings
+                  measurement={measurement}
+                  onShow={(chosen) => {
+                    show(chosen);
+                    revealReplay();
+                  }}
+                />
+              )}
+              <Advice analysis={analysis} />
+            </BelowFold>
           </Scroll>
         </Column>
       </Inline>

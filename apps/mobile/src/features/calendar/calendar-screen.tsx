@@ -12,6 +12,7 @@ import {
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import {
+  BelowFold,
   Button,
   Column,
   Row,
@@ -109,7 +110,7 @@ export function CalendarScreen() {
               Pick a day to see its logs.
             </Text>
           )}
-          {month >= firstOfMonth(today) && <WeekAhead suggestions={ahead} />}
+          <BelowFold>{month >= firstOfMonth(today) && <WeekAhead suggestions={ahead} />}</BelowFold>
         </>
       </TwoColumns>
     </Screen>

@@ -23,10 +23,10 @@ export function usePair<Item extends { id: string }>(
   usePreventRemove(!!changing, () => change(undefined));
 
   const named = items.filter(({ id }) => id === params.left || id === params.right);
-  const [first = items[0], given] = named;
+  const first = named[0] ?? items[0];
   const at = first ? items.indexOf(first) : 0;
   const others = [...items.slice(at + 1), ...items.slice(0, at).reverse()];
-  const second = given ?? (first && partnerFor(first, others)) ?? others[0];
+  const second = named[1] ?? (first && partnerFor(first, others)) ?? others[0];
   const [right, left] = items.filter((item) => item === first || item === second);
   if (!left || !right) return undefined;
 
@@ -39,7 +39,8 @@ export function usePair<Item extends { id: string }>(
     change,
     choices: items.filter((item) => item !== kept),
     choose({ id }: Item) {
-      router.setParams({ left: left.id, right: right.id, [changing ?? 'left']: id });
+      const side = changing ?? 'left';
+      router.setParams({ left: left.id, right: right.id, [side]: id });
       change(undefined);
     },
   };

@@ -8,7 +8,17 @@ import {
   workoutTotals,
 } from '@midfoot/shared';
 import { router, useLocalSearchParams } from 'expo-router';
-import { Button, Column, Inline, Screen, Section, Stat, Stats, Text } from '@/components';
+import {
+  BelowFold,
+  Button,
+  Column,
+  Inline,
+  Screen,
+  Section,
+  Stat,
+  Stats,
+  Text,
+} from '@/components';
 import { usePersonalRecords } from '@/features/rewards/use-rewards';
 import { NotFoundScreen } from '@/features/shell/not-found-screen';
 import { startWorkout } from '@/features/workout/open-workout';
@@ -17,6 +27,8 @@ import { Confetti } from './confetti';
 import { LoggedExercise } from './logged-exercise';
 import { useDeletable } from './use-deletable';
 import { PointsEarned, RecordsSet } from './workout-rewards';
+
+const EXERCISES_IN_VIEW = 3;
 
 /** A saved workout. Straight after Finish it is also the summary. */
 export function WorkoutScreen() {
@@ -79,7 +91,9 @@ export function WorkoutScreen() {
       {records.length > 0 && <RecordsSet records={records} />}
       <Section title="Exercises">
         {workout.exercises.map((exercise, index) => (
-          <LoggedExercise key={index} exercise={exercise} />
+          <BelowFold key={index} when={index >= EXERCISES_IN_VIEW}>
+            <LoggedExercise exercise={exercise} />
+          </BelowFold>
         ))}
       </Section>
       {!finished && <Button kind="destructive" label="Delete workout" onPress={remove} />}

@@ -1,5 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { IconButton, Screen, Scroll, Segmented } from '@/components';
+import { BelowFold, IconButton, Screen, Scroll, Segmented } from '@/components';
 import { BodyView } from '@/features/body/body-view';
 import { GoalChecklist } from '@/features/goals/goal-checklist';
 import { MusclesView } from '@/features/muscles/muscles-view';
@@ -12,9 +12,11 @@ function RecordsView() {
   return (
     <Scroll>
       <StrengthSummary />
-      <GoalChecklist most={8} />
-      <FormScoreTrend />
-      <RunningSummary />
+      <BelowFold>
+        <GoalChecklist most={8} />
+        <FormScoreTrend />
+        <RunningSummary />
+      </BelowFold>
     </Scroll>
   );
 }

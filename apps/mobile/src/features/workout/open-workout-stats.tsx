@@ -8,7 +8,7 @@ import {
   workoutTotals,
   type WorkoutDraft,
 } from '@midfoot/shared';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { Button, Column, IconButton, Inline, ProgressBar, Sheet, Stat } from '@/components';
 import { useClock } from '@/platform/clock';
 import { useToday } from '@/platform/today';
@@ -25,8 +25,13 @@ export function OpenWorkoutStats({ draft, live }: { draft: WorkoutDraft; live: b
   const units = useUnits();
   const today = useToday();
   const [showsDetails, setShowsDetails] = useState(false);
-  const { done, total } = draftProgress(draft);
-  const exercises = draft.exercises.map(({ name, sets }) => ({ name, sets: sets.map(loggedSet) }));
+  // A tick or a keystroke is painted first, and the totals a frame later.
+  const counted = useDeferredValue(draft);
+  const { done, total } = draftProgress(counted);
+  const exercises = counted.exercises.map(({ name, sets }) => ({
+    name,
+    sets: sets.map(loggedSet),
+  }));
   const { volumeKg } = workoutTotals({ exercises }, useRecords('customExercise'));
   const volume = formatNumber(weight.fromStored(volumeKg, units), 0);
   return (

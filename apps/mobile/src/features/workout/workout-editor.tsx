@@ -6,13 +6,15 @@ import {
   type WorkoutDraft,
 } from '@midfoot/shared';
 import { useState, type ReactNode } from 'react';
-import { Button, Column, EmptyState, Inline, ReorderButton, Screen } from '@/components';
+import { BelowFold, Button, Column, EmptyState, Inline, ReorderButton, Screen } from '@/components';
 import { pickExercises } from '@/features/exercises/pick-exercises';
 import type { EditorControls, FieldAddress } from './editor-controls';
 import { ExerciseBlock } from './exercise-block';
 import { KeypadBar } from './keypad-bar';
 import { trainingLog } from './open-workout';
 import { SetOptionsSheet } from './set-options-sheet';
+
+const EXERCISES_IN_VIEW = 2;
 
 interface WorkoutEditorProps extends Pick<EditorControls, 'edit' | 'live' | 'onTick'> {
   draft: WorkoutDraft;
@@ -52,13 +54,14 @@ export function WorkoutEditor(props: WorkoutEditorProps) {
     >
       {above}
       {draft.exercises.map((exercise, index) => (
-        <ExerciseBlock
-          key={exercise.key}
-          exercise={exercise}
-          index={index}
-          recordKey={records?.find(({ exerciseKey }) => exerciseKey === exercise.key)?.setKey}
-          controls={controls}
-        />
+        <BelowFold key={exercise.key} when={index >= EXERCISES_IN_VIEW}>
+          <ExerciseBlock
+            exercise={exercise}
+            index={index}
+            recordKey={records?.find(({ exerciseKey }) => exerciseKey === exercise.key)?.setKey}
+            controls={controls}
+          />
+        </BelowFold>
       ))}
       {draft.exercises.length ? (
         <Inline wrap>
