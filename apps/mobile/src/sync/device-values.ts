@@ -1,3 +1,4 @@
+import { linkOtherTabs } from '@/platform/other-tabs';
 import { accountData, announceChange, useAccountData } from './account-data';
 
 /** A JSON value that stays on this device, for the signed-in account. `undefined` clears it. */
@@ -6,16 +7,33 @@ export interface DeviceValue<Value> {
   set(value: Value | undefined): void;
 }
 
+interface Change {
+  userId: string;
+  key: string;
+  value: unknown;
+}
+
+function apply({ userId, key, value }: Change) {
+  const { data } = useAccountData.getState();
+  if (data?.userId !== userId) return;
+  if (value === undefined) data.values.delete(key);
+  else data.values.set(key, value);
+  announceChange();
+}
+
+// Tabs share one store, so one with an old copy of a draft would write it over the newer one.
+const tellOtherTabs = linkOtherTabs(apply);
+
 function deviceValue<Value>(key: string): DeviceValue<Value> {
   return {
     get: () => useAccountData.getState().data?.values.get(key) as Value | undefined,
     set(value) {
       const { data } = useAccountData.getState();
       if (!data) return;
-      if (value === undefined) data.values.delete(key);
-      else data.values.set(key, value);
+      const change = { userId: data.userId, key, value };
       data.writes.put(key, value);
-      announceChange();
+      tellOtherTabs(change);
+      apply(change);
     },
   };
 }
