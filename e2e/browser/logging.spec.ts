@@ -116,6 +116,34 @@ test('a repeated workout takes a tap a set, and survives a reload', async ({ pag
     ]);
 });
 
+test('a workout gets a warm-up ramp, and two tabs keep each other’s sets', async ({
+  page,
+  context,
+  lifter,
+}) => {
+  await lifter.push('workout', pastWorkout());
+  await page.goto('/workout/leg-day');
+  await button(page, 'Repeat workout').click();
+  await button(page, 'Options for Squat').click();
+  await button(page, 'Warm up to 100 kg').click();
+  await expect(field(page, 'Weight of warm-up 4')).toHaveValue('80');
+  await button(page, 'Options for Squat').click();
+  await button(page, 'See history and PRs').click();
+  await expect(page.getByRole('group', { name: 'Best estimated 1RM: 116.7 kg' })).toBeVisible();
+  await button(page, 'Go back').click();
+
+  const otherTab = await context.newPage();
+  await otherTab.goto('/workout/open');
+  await setRow(otherTab, 'Squat', 1).tick.click();
+  await expect(setRow(page, 'Squat', 1).tick).toBeChecked();
+  await setRow(page, 'Squat', 2).tick.click();
+  await expect(otherTab.getByRole('checkbox', { checked: true })).toHaveCount(2);
+
+  await button(page, 'Options for Squat').click();
+  await page.goBack();
+  await expect(page.getByRole('dialog')).toBeHidden();
+});
+
 test('a workout is corrected, backdated, deleted and brought back', async ({ page, lifter }) => {
   await lifter.push('workout', pastWorkout());
   await page.goto('/train');
@@ -172,7 +200,11 @@ test('cardio shows its pace, and an edit keeps the exact distance', async ({ pag
   await expect(text(page, '5,000 is ambiguous')).toBeVisible();
   await field(page, 'Duration').fill('24:30');
   await field(page, 'Distance').fill('5');
+  // The app cancels this navigation, so it never ends.
+  page.goBack().catch(() => {});
+  await button(page, 'Keep editing').click();
   await expect(text(page, '4:54 /km')).toBeVisible();
+  await expect(text(page, '24 min 30 s')).toBeVisible();
   await expectUsable(page);
   await button(page, 'Save cardio').click();
 

@@ -4,6 +4,7 @@ export * from './edits';
 export * from './finish';
 export * from './history';
 export { moving, nextKey } from './keyed-lists';
+export * from './ramp';
 export * from './records-in-draft';
 export * from './set-fields';
 export * from './set-rows';

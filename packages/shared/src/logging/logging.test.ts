@@ -3,6 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { workoutSchema } from '../contracts';
 import { derivePersonalRecords } from '../training';
 import { set, times, workout } from '../training/test-logs';
+import { weight } from '../units';
 import {
   addExercises,
   addSet,
@@ -14,6 +15,7 @@ import {
   enterValue,
   findRow,
   noteTick,
+  rampTo,
   readField,
   readRow,
   recordSets,
@@ -43,6 +45,19 @@ const tick = (draft, setKey) =>
 const offers = (draft) =>
   setRows(draft.exercises[0]).map((row) => `${row.offeredKg ?? '?'}×${row.offeredCount ?? '?'}`);
 const saved = (draft, nowMs = after(60)) => workoutFromDraft(stopClock(draft, nowMs), nowMs);
+
+it.each([
+  [100, 'kg', 20, '20×10 40×5 60×3 80×2'],
+  [315, 'lb', 45, '45×10 125×5 190×3 250×2'],
+  [30, 'kg', 20, '20×10 25×2'],
+  [20, 'kg', 20, ''],
+  [25, 'kg', 0, '10×5 15×3 20×2'],
+] as const)('a ramp to %d %s on a bar of %d is "%s"', (work, units, bar, expected) => {
+  const ramp = rampTo(weight.toStored(work, units), units, bar);
+  expect(
+    ramp.map(({ weightKg, reps }) => `${weight.shown(weightKg, units)}×${reps}`).join(' '),
+  ).toBe(expected);
+});
 
 describe('a row offers', () => {
   it("last time's set, under any name of the lift, with warm-ups matched apart", () => {

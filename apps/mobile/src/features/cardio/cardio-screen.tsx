@@ -4,6 +4,7 @@ import {
   CARDIO_TYPES,
   daySchema,
   distance,
+  formatMinutes,
   formatPace,
   POINT_RULES,
   unlikelyCardio,
@@ -35,6 +36,13 @@ import { saveRecord, useRecords, useUnits } from '@/sync';
 import { cardioAsTyped, cardioFormSchema } from './cardio-form';
 
 const TYPE_OPTIONS = CARDIO_TYPES.map((value) => ({ value, label: capitalize(value) }));
+
+/** Shows how a duration was read: 27.30 is 27 min 18 s, and 1:05 is not an hour. */
+function spelledOut(minutes: number) {
+  const seconds = Math.round(minutes * 60);
+  const whole = formatMinutes(Math.floor(seconds / 60));
+  return seconds % 60 ? `${whole} ${seconds % 60} s` : whole;
+}
 
 interface CardioFormProps {
   saved?: CardioEntry;
@@ -103,7 +111,7 @@ function CardioForm({ saved, date, onDelete }: CardioFormProps) {
             control={control}
             name="durationMin"
             label="Duration"
-            hint="45, 24:30 or 1:05:00"
+            hint={entered ? spelledOut(entered.durationMin) : '45, 24:30 or 1:05:00'}
             suffix="min"
             keyboardType="numbers-and-punctuation"
           />

@@ -2,24 +2,56 @@ import {
   addSet,
   asWarmupLift,
   editExercise,
+  estimateOneRepMax,
   findExercise,
   insertExercise,
+  isCountedSet,
   isTouched,
+  rampTo,
   removeExercise,
   replaceExercise,
+  rowWeightKg,
+  setRows,
+  weight,
   type DraftExercise,
 } from '@midfoot/shared';
+import { router } from 'expo-router';
 import { choose, toastUndo, type Choice } from '@/components';
 import { pickExercises } from '@/features/exercises/pick-exercises';
+import { getPlateKit } from '@/features/plates/plate-kit';
 import { startWarmup } from '@/features/warmup/running-warmup';
+import { getUnits } from '@/sync';
 import type { EditorControls } from './editor-controls';
 import { trainingLog } from './open-workout';
+
+const hasRecords = ({ loadKind, previous }: DraftExercise) =>
+  loadKind === 'weighted' &&
+  previous.some((set) => isCountedSet(set) && estimateOneRepMax(set.weightKg ?? 0, set.reps ?? 0));
+
+/** Offered until the exercise has a warm-up or a ticked set. */
+function rampChoice(exercise: DraftExercise, { edit }: EditorControls): Choice<() => void> | false {
+  const { key, name, sets, loadKind, measure } = exercise;
+  const [first] = setRows(exercise);
+  const isUnderWay = sets.some(({ warmup, done }) => warmup || done);
+  if (!first || isUnderWay || loadKind !== 'weighted' || measure !== 'reps') return false;
+  const workKg = rowWeightKg(first) ?? 0;
+  const bar = findExercise(name)?.equipment === 'barbell' ? getPlateKit().bar : 0;
+  const ramp = rampTo(workKg, getUnits(), bar);
+  return (
+    ramp.length > 0 && {
+      label: `Warm up to ${weight.format(workKg, getUnits())}`,
+      icon: 'trending-up',
+      value: () => edit((draft) => ramp.reduce((grown, set) => addSet(grown, key, set), draft)),
+    }
+  );
+}
 
 export async function showExerciseMenu(
   exercise: DraftExercise,
   index: number,
-  { edit, live }: EditorControls,
+  controls: EditorControls,
 ): Promise<void> {
+  const { edit, live } = controls;
   const { key, name, notes, measure, sets } = exercise;
   const warmupLift = asWarmupLift(findExercise(name)?.liftType);
   const change = (changes: Partial<DraftExercise>) => () =>
@@ -38,6 +70,7 @@ export async function showExerciseMenu(
   }
 
   const choices: (Choice<() => void> | false)[] = [
+    rampChoice(exercise, controls),
     {
       label: 'Add warm-up set',
       icon: 'flame-outline',
@@ -59,6 +92,12 @@ export async function showExerciseMenu(
       icon: 'hourglass-outline',
       value: change({ measure: measure === 'reps' ? 'seconds' : 'reps' }),
     },
+    live &&
+      hasRecords(exercise) && {
+        label: 'See history and PRs',
+        icon: 'trophy-outline',
+        value: () => router.push({ pathname: '/lift', params: { name } }),
+      },
     { label: 'Replace exercise', icon: 'swap-horizontal', value: replace },
     { label: 'Remove exercise', icon: 'trash-outline', kind: 'destructive', value: remove },
   ];

@@ -6,6 +6,7 @@ import {
   type WorkoutDraft,
 } from '@midfoot/shared';
 import { useState, type ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { BelowFold, Button, Column, EmptyState, Inline, ReorderButton, Screen } from '@/components';
 import { pickExercises } from '@/features/exercises/pick-exercises';
 import type { EditorControls, FieldAddress } from './editor-controls';
@@ -15,6 +16,8 @@ import { trainingLog } from './open-workout';
 import { SetOptionsSheet } from './set-options-sheet';
 
 const EXERCISES_IN_VIEW = 2;
+/** In a shorter window, the keypad's bar and the footer together would hide the sets. */
+const ROOM_FOR_TWO_BARS = 700;
 
 interface WorkoutEditorProps extends Pick<EditorControls, 'edit' | 'live' | 'onTick'> {
   draft: WorkoutDraft;
@@ -31,6 +34,7 @@ export function WorkoutEditor(props: WorkoutEditorProps) {
   const { draft, edit, live, onTick, records, title, actions, above, below, footer } = props;
   const [field, selectField] = useState<FieldAddress>();
   const [optionsFor, showSetOptions] = useState<SetAddress>();
+  const isShort = useWindowDimensions().height < ROOM_FOR_TWO_BARS;
   const controls: EditorControls = { edit, live, onTick, selectField, showSetOptions };
 
   const add = () =>
@@ -46,7 +50,7 @@ export function WorkoutEditor(props: WorkoutEditorProps) {
       footer={
         (field || footer) && (
           <Column>
-            {footer}
+            {!(field && isShort) && footer}
             {field && <KeypadBar draft={draft} at={field} controls={controls} />}
           </Column>
         )
