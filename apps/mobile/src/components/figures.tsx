@@ -44,7 +44,7 @@ export function Stat(figure: FigureProps) {
   const { label, value, unit, tone } = figure;
   return (
     <View accessible role="group" aria-label={spoken(figure)} style={styles.stat}>
-      <Text kind="caps" tone="faint">
+      <Text kind="caps" tone="faint" maxFontSizeMultiplier={1.3}>
         {label}
       </Text>
       <Text kind="heading" tone={tone}>

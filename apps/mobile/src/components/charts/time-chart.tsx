@@ -125,7 +125,7 @@ function Plot<Point extends ChartPoint>({
 
   return (
     <Column gap="sm">
-      <Text kind="small" tone="faint" numberOfLines={1} tabular>
+      <Text kind="small" tone="faint" numberOfLines={1} maxFontSizeMultiplier={1.2} tabular>
         {formatDay(shown.date)} · <Text kind="label">{describe(shown)}</Text>
       </Text>
       <ChartFrame

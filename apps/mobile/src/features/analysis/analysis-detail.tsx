@@ -24,7 +24,7 @@ import { Verdict } from './verdict';
 function NextSteps({ id, compact }: { id: string; compact?: boolean }) {
   const look = { kind: 'secondary', compact, grow: !compact } as const;
   return (
-    <Inline>
+    <Inline wrap={!compact}>
       <Button
         {...look}
         icon="git-compare-outline"

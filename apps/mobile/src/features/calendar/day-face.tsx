@@ -20,7 +20,7 @@ const SHORT_NAMES: Record<MuscleGroup, string> = {
 function shortName(groups: readonly MuscleGroup[]): string {
   const names = new Set(groups.map((group) => SHORT_NAMES[group]));
   if (names.size > 1) return groups.includes('legs') ? 'Full' : 'Upper';
-  return [...names][0] ?? 'Free';
+  return [...names][0] ?? 'Any';
 }
 
 function SuggestionMark(suggestion: DaySuggestion) {

@@ -12,18 +12,26 @@ export function useSuggestedWorkout({ scheduled, groups }: DaySuggestion) {
   return groups.length ? workoutForGroups(groups, { level, workouts, custom }) : undefined;
 }
 
-export function StartTodayButton({ suggestion }: { suggestion: DaySuggestion }) {
+export function StartTodayButton({
+  suggestion,
+  grow,
+}: {
+  suggestion: DaySuggestion;
+  grow?: boolean;
+}) {
   const planDay = useSuggestedWorkout(suggestion);
   if (useHasOpenWorkout()) {
-    return <Button icon="play" label="Resume workout" onPress={showOpenWorkout} />;
+    return <Button grow={grow} icon="play" label="Resume workout" onPress={showOpenWorkout} />;
   }
   if (suggestion.trained) {
-    return <Button kind="secondary" label="Train again" onPress={() => startWorkout()} />;
+    return (
+      <Button grow={grow} kind="secondary" label="Train again" onPress={() => startWorkout()} />
+    );
   }
   const start = () => startWorkout({ planDay });
   return isRestDay(suggestion) ? (
-    <Button kind="secondary" label="Train anyway" onPress={start} />
+    <Button grow={grow} kind="secondary" label="Train anyway" onPress={start} />
   ) : (
-    <Button icon="play" label="Start workout" onPress={start} />
+    <Button grow={grow} icon="play" label="Start workout" onPress={start} />
   );
 }

@@ -14,6 +14,7 @@ import type { ReactNode } from 'react';
 import { Button, Column, Inline, Text } from '@/components';
 import { StartTodayButton, useSuggestedWorkout } from '@/features/calendar/start-today';
 import { useSuggestions } from '@/features/calendar/use-suggestions';
+import { CardioCard } from '@/features/log/log-cards';
 import { describePlanDay } from '@/features/plans/plan-days';
 import { useProfile, useRecords, useUnits } from '@/sync';
 
@@ -95,6 +96,7 @@ function Suggested({ suggestion }: { suggestion: DaySuggestion }) {
 export function TodaySummary() {
   const [today, tomorrow] = useSuggestions();
   const runs = isRunner(useProfile());
+  const cardio = datedWithin(useRecords('cardioEntry'), today.date, today.date);
   return (
     <Column role="group" aria-label="Today" gap="lg">
       <Column gap="xs">
@@ -107,18 +109,20 @@ export function TodaySummary() {
           <Suggested suggestion={today} />
         )}
       </Column>
-      <Inline>
-        <Column grow>
-          <StartTodayButton suggestion={today} />
-        </Column>
+      <Inline wrap>
+        <StartTodayButton grow suggestion={today} />
         {runs && (
           <Button
+            grow
             kind="secondary"
             label="Log a run"
             onPress={() => router.navigate('/cardio/new')}
           />
         )}
       </Inline>
+      {cardio.map((entry) => (
+        <CardioCard key={entry.id} entry={entry} />
+      ))}
     </Column>
   );
 }

@@ -13,7 +13,6 @@ import { useToday } from '@/platform/today';
 import { useRecords, useUnits } from '@/sync';
 
 const MEASURES = ['Volume', 'Sets', 'Cardio'] as const;
-const OPTIONS = MEASURES.map((label) => ({ label, value: label }));
 
 export function WeeklyTraining() {
   const units = useUnits();
@@ -22,7 +21,6 @@ export function WeeklyTraining() {
   const cardio = useRecords('cardioEntry');
   const custom = useRecords('customExercise');
   const [picked, setPicked] = useState<(typeof MEASURES)[number]>();
-  if (!workouts.length && !cardio.length) return null;
 
   const from = firstChartedMonday(today);
   const lifted = (amountOf: (totals: WorkoutTotals) => number) =>
@@ -39,12 +37,18 @@ export function WeeklyTraining() {
       decimals: 2,
     },
   };
-  const measure = picked ?? (workouts.length ? 'Volume' : 'Cardio');
+  // Only what has a bar to show is offered.
+  const measures = MEASURES.filter((name) => charts[name].weeks.some(({ value }) => value > 0));
+  const measure = measures.find((name) => name === picked) ?? measures[0];
+  if (!measure) return null;
+  const options = measures.map((label) => ({ label, value: label }));
 
   return (
     <Card>
       <WeekChart label={measure} {...charts[measure]} />
-      <Segmented label="Measure" options={OPTIONS} value={measure} onChange={setPicked} />
+      {measures.length > 1 && (
+        <Segmented label="Measure" options={options} value={measure} onChange={setPicked} />
+      )}
     </Card>
   );
 }

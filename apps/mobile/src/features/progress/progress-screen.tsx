@@ -5,17 +5,21 @@ import { GoalChecklist } from '@/features/goals/goal-checklist';
 import { MusclesView } from '@/features/muscles/muscles-view';
 import { PhotosView } from '@/features/photos/photos-view';
 import { StrengthSummary } from '@/features/strength/strength-summary';
+import { useRecords } from '@/sync';
 import { FormScoreTrend } from './form-score-trend';
 import { RunningSummary } from './running-summary';
 
 function RecordsView() {
+  const runs = useRecords('cardioEntry').filter(({ type }) => type === 'run');
+  const mostlyRuns = runs.length > useRecords('workout').length;
   return (
     <Scroll>
+      {mostlyRuns && <RunningSummary />}
       <StrengthSummary />
       <BelowFold>
         <GoalChecklist most={8} />
         <FormScoreTrend />
-        <RunningSummary />
+        {!mostlyRuns && <RunningSummary />}
       </BelowFold>
     </Scroll>
   );

@@ -52,7 +52,7 @@ function LiftTrend({ lift }: { lift: LiftHistory }) {
         range={range}
         toAxis={(value) => weight.fromStored(value, units)}
         describe={(point) =>
-          `${weight.format(point.value, units)} from ${loadAndReps(point, units)}`
+          `${weight.format(point.value, units)} (${weight.shown(point.weightKg, units)} × ${point.reps})`
         }
       />
       <Stats>
