@@ -16,8 +16,8 @@ type FilmedSet = DrawnSet & { lift: LiftType };
 const FILMED: [sessionsAgo: number, set: FilmedSet][] = [
   [40, { lift: 'squat', faults: { shortRange: 1, hipsFirst: 1 } }],
   [26, { lift: 'squat', faults: { hipsFirst: 1 } }],
-  [19, { lift: 'bench', faults: { softLockout: 1 } }],
-  [11, { lift: 'deadlift', faults: { softLockout: 1 } }],
+  [19, { lift: 'bench', faults: { hipsUp: 1 } }],
+  [11, { lift: 'deadlift', faults: { roundedBack: 1 } }],
   [3, { lift: 'deadlift' }],
   [1, { lift: 'squat', faults: { hipsFirst: 1 }, faultReps: [3] }],
 ];

@@ -5,6 +5,7 @@ type Lift = Movement & LiftType;
 type LiftSet = DrawnSet & { lift: Lift };
 
 const SEEN_FROM_FRONT: Fault[] = ['kneesCave', 'sideShift', 'uneven'];
+const NEED_TWO_REPS: Fault[] = ['shortRange', 'erratic', 'creepingUp'];
 
 const faulty = (
   lift: Lift,
@@ -16,6 +17,7 @@ const faulty = (
       checkId,
       view: SEEN_FROM_FRONT.includes(fault) ? 'front' : 'side',
       faults: { [fault]: 1 },
+      reps: NEED_TWO_REPS.includes(fault) ? 2 : 1,
     }),
   );
 

@@ -72,7 +72,7 @@ function bench({ height, lifting, style, fault }: Moment): Posture {
 }
 
 function deadlift({ height, lifting, style, fault }: Moment): Posture {
-  const hitch = lifting ? 0.45 * fault('hitch') * swell(height, 0.7, 1) : 0;
+  const hitch = lifting ? 0.4 * fault('hitch') * swell(height, 0.65, 0.9) : 0;
   const down = mix(0.3 * fault('softLockout'), 1, foldAt(height)) + hitch;
   const shoot = lifting ? fault('hipsFirst') * swell(height, 0, 0.7) : 0;
   const start =

@@ -20,8 +20,8 @@ function plate(pen: Pen, at: Vector) {
     pen.oval(at, radius * share * facing, radius * share, fill);
   const edge = (up: number) =>
     [plus(at, [0, up, 0]), 0.035 * Math.abs(sin(pen.degreesFromSide))] as const;
-  // The far plate is paler, so that it reads as distant and is not taken for part of the near one.
-  if (facing > 0.9 && at[2] > 0) return ring(0.92, SHADOW);
+  // From the side a real lens makes the far plate smaller, and the near one covers it.
+  if (facing > 0.9 && at[2] > 0) return '';
   return [
     pen.band([edge(radius), edge(-radius)], RUBBER),
     ring(1, RUBBER),

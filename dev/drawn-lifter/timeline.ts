@@ -40,7 +40,8 @@ export function strokesOf(set: DrawnSet): Stroke[] {
   let clock = marginSec(set);
   for (let rep = 1; rep <= reps; rep++) {
     const cut = rep % 2 === 0 ? 0.42 * faultOn(set, rep, 'erratic') : 0;
-    const liftingSec = style === 'grind' && rep === reps ? 3.5 : 1.1;
+    const liftingSec =
+      style === 'grind' && rep === reps ? 3.5 : 1.1 + 1.4 * faultOn(set, rep, 'hitch');
     const loweringSec = 1.4 - 1.1 * faultOn(set, rep, 'dropped');
     const [home, turn] = startsAtTop(set) ? [1, cut] : [0, 1 - cut];
     for (const [from, to, holdSec] of [

@@ -26,6 +26,8 @@ type Fault = Check & Pick<MeasuredCheck, 'result' | 'finding' | 'pointsLost'>;
 const MOST_CORRECTIVES: Record<Level, number> = { beginner: 2, intermediate: 3, advanced: 4 };
 /** A fault that costs less is worth a cue, but not a warning or a purchase. */
 const NOTABLE_POINTS = 5;
+/** A fault that leaves a set excellent does not raise its risk. */
+const RISKY_POINTS = 11;
 
 const firstOfEach = <T>(items: T[], keyOf: (item: T) => string) =>
   items.filter((item, index) => items.findIndex((other) => keyOf(other) === keyOf(item)) === index);
@@ -33,10 +35,12 @@ const firstOfEach = <T>(items: T[], keyOf: (item: T) => string) =>
 const orNone = <T>(items: T[], none: T) => (items.length > 0 ? items : [none]);
 
 function riskOf(faults: Fault[], unloaded: boolean): RiskLevel {
-  const ranks = faults.map(
-    ({ risk, result }) =>
-      RISK_LEVELS.indexOf(risk?.level ?? 'low') - (result === 'major' && !unloaded ? 0 : 1),
-  );
+  const ranks = faults
+    .filter(({ pointsLost }) => pointsLost >= RISKY_POINTS)
+    .map(
+      ({ risk, result }) =>
+        RISK_LEVELS.indexOf(risk?.level ?? 'low') - (result === 'major' && !unloaded ? 0 : 1),
+    );
   return RISK_LEVELS[Math.max(0, ...ranks)] ?? 'low';
 }
 
@@ -94,7 +98,7 @@ export function adviseLifter(
       notable.flatMap(({ risk }) => risk?.concern ?? []),
       `None seen in what could be measured. That leaves out ${listOf(measurement.notAssessed)}.`,
     ),
-    riskLevel: riskOf(notable, loadKg === 0 && !loaded),
+    riskLevel: riskOf(faults, loadKg === 0 && !loaded),
     cues: [
       ...faults.map(({ id, cue }) => ({ text: cue, checked: false, checkId: id })),
       ...[...rubric.cues, ...otherCues]

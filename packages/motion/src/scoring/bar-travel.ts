@@ -10,7 +10,7 @@ const PLATE_CM = 45;
  * The near plate is closer to the lens than the lifter, so a full-size one never looks much smaller
  * than 45 cm beside them. One that does is a small plate, and gives no scale.
  */
-const SMALLEST_PLATE_CM = 38;
+const SMALLEST_PLATE_CM = 35;
 const MARGIN = stepsIn(0.2);
 
 /** The picture's scale at the plate, or NaN without a full-size one. */

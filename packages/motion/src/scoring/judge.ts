@@ -5,12 +5,12 @@ import { UNSEEN, type Reading } from './readings/reading';
 import { posesBetween } from './reps/rep';
 import type { Check } from './rubrics/rubric';
 import type { SeenRep, SeenSet } from './seen-set';
-import { isSeen, least, orElse, quantile } from './series';
+import { clamp, isSeen, least, orElse, quantile } from './series';
 
 /** This near either end of the clip, a rep may have been cut off rather than cut short. */
 const CLIP_EDGE_SEC = 0.2;
 /** The model's confidence in a joint that it sees. A third less, and it has guessed. */
-const SURE = 0.55;
+const SURE = 0.45;
 
 /** A check, read on every rep of a set. */
 export interface Verdict {
@@ -29,10 +29,12 @@ export const asShown = (value: number, { unit }: Check) => roundTo(value, unit =
 function certainty(
   { joints, sureFrom = SURE }: Check,
   { wayUp }: SeenRep,
-  { atSec }: Reading,
+  { atSec, fromPlate }: Reading,
   { poses }: SeenSet,
 ): number {
-  if (!(Math.min(atSec, (poses.at(-1)?.atSec ?? 0) - atSec) >= CLIP_EDGE_SEC)) return NaN;
+  const movingSec = clamp(atSec, wayUp[0]?.atSec ?? NaN, wayUp.at(-1)?.atSec ?? NaN);
+  if (!(Math.min(movingSec, (poses.at(-1)?.atSec ?? 0) - movingSec) >= CLIP_EDGE_SEC)) return NaN;
+  if (fromPlate) return 1;
   const moment = posesBetween(poses, atSec - 0.2, atSec + 0.2);
   // A hidden joint had no part in the reading.
   const scores = joints.flatMap((part) =>

@@ -1,6 +1,6 @@
 import { cmAbove, cmApart, cmRightOf, straighterElbow, tiltOf, type Figure } from '../body/figures';
 import { sinDegrees } from '../body/geometry';
-import { jointOf } from '../body/pose';
+import { jointOf, type Part } from '../body/pose';
 import { beyond, firstSeen, highest, lowest, typical, type Reader } from './reading';
 
 export const elbowAngleAtTop: Reader = ({ finish }) => highest(finish, straighterElbow);
@@ -19,8 +19,11 @@ export const elbowHeightAtBottom: Reader = ({ bottom, top }) => {
 export const wristFromElbowAtBottom: Reader = ({ bottom }) =>
   typical(bottom, (pose) => Math.abs(cmRightOf(pose, 'wrist', 'elbow')));
 
-export const armLeanAtTop: Reader = ({ finish }, { forward }) =>
-  beyond(lowest(finish, (pose) => forward * tiltOf(pose, 'shoulder', 'wrist')));
+/** With the wrist behind a plate, the upper arm shows it: at a sound finish that is upright too. */
+export const armLeanAtTop: Reader = ({ finish }, { forward }) => {
+  const leanTo = (part: Part) => lowest(finish, (pose) => forward * tiltOf(pose, 'shoulder', part));
+  return beyond(firstSeen(leanTo('wrist'), leanTo('elbow')));
+};
 
 export const elbowShortOfTrunk: Reader = ({ top }, { forward }) =>
   beyond(

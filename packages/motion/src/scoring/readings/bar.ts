@@ -3,8 +3,11 @@ import type { Part, Pose } from '../body/pose';
 import { rangeOf, secondsOf, timesOf, type Rep } from '../reps/rep';
 import { travelOf } from '../reps/strokes';
 import type { SeenSet } from '../seen-set';
-import { median, most, orElse, quantile, STEPS_PER_SEC } from '../series';
+import { isSeen, median, most, quantile, STEPS_PER_SEC } from '../series';
 import { beyond, firstSeen, highest, typical, UNSEEN, type Reader } from './reading';
+
+const showsPlate = (poses: Pose[]) =>
+  poses.length > 0 && poses.every(({ plate }) => isSeen(plate.y));
 
 const drift = (home: Pose[], away: Pose[], ahead: Figure) =>
   beyond(highest(away, ahead), typical(home, ahead).value);
@@ -25,7 +28,7 @@ function plateDrift(home: Pose[], away: Pose[], { forward, platePxPerCm }: SeenS
     away,
     cmAheadOf((pose) => placeOf(pose, 'ankle').x),
   );
-  return overFeet.value < inPicture.value ? overFeet : inPicture;
+  return { ...(overFeet.value < inPicture.value ? overFeet : inPicture), fromPlate: true };
 }
 
 function jointDrift(part: Part, home: Pose[], away: Pose[], { forward }: SeenSet) {
@@ -62,16 +65,22 @@ export const dipOnWayUp: Reader = ({ wayUp }, { platePxPerCm }) => {
   // Without a plate, a dip has to show in both the shoulders and the hands.
   const [shoulders, hands] = [dipOf(above('shoulder', 'knee')), dipOf(above('wrist', 'knee'))];
   return firstSeen(
-    dipOf(({ plate }) => -plate.y / platePxPerCm),
+    { ...dipOf(({ plate }) => -plate.y / platePxPerCm), fromPlate: true },
     { ...shoulders, value: Math.min(shoulders.value, hands.value) },
   );
 };
 
-export const loweringTime: Reader = ({ lowering, lifting }) =>
+export const loweringTime: Reader = ({ lowering, lifting, wayUp }) =>
   // A lowering that the clip cuts short would pass for a fast one.
   lowering && travelOf(lowering) > 0.8 * travelOf(lifting)
-    ? { value: secondsOf(lowering), atSec: (lowering.start + lowering.end) / 2 / STEPS_PER_SEC }
+    ? {
+        value: secondsOf(lowering),
+        atSec: (lowering.start + lowering.end) / 2 / STEPS_PER_SEC,
+        fromPlate: showsPlate(wayUp),
+      }
     : UNSEEN;
+
+const JITTER_CM = 2.5;
 
 /** How far short of the set's fuller reps this one turned round, as a share of their range. */
 export const rangeShortfall: Reader = (rep, { reps }) => {
@@ -82,8 +91,6 @@ export const rangeShortfall: Reader = (rep, { reps }) => {
   const shortfall = Math.min(
     ...[reach, rangeOf].map((figure) => quantile(reps.map(figure), 0.75) - figure(rep)),
   );
-  return beyond({
-    value: (100 * shortfall) / median(reps.map(rangeOf)),
-    atSec: timesOf(rep).turnSec,
-  });
+  const value = (100 * Math.max(0, shortfall - JITTER_CM)) / median(reps.map(rangeOf));
+  return { value, atSec: timesOf(rep).turnSec, fromPlate: showsPlate(rep.wayUp) };
 };

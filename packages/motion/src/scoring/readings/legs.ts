@@ -2,6 +2,7 @@ import {
   centreX,
   cmAbove,
   cmAcross,
+  cmApart,
   eitherSide,
   hipAngle,
   kneeAngle,
@@ -12,7 +13,7 @@ import {
 } from '../body/figures';
 import { acosDegrees, angleAt, distance, tilt } from '../body/geometry';
 import { jointOf, SIDES, type Pose } from '../body/pose';
-import { beyond, firstSeen, highest, lowest, typical, type Reader } from './reading';
+import { beyond, firstSeen, highest, lowest, typical, UNSEEN, type Reader } from './reading';
 
 /** From upright, so 90° is parallel. */
 export const thighAngleAtBottom: Reader = ({ bottom, top }, { view, forward, boneCm }) => {
@@ -50,7 +51,7 @@ export const kneeAngleAtTop: Reader = ({ finish }, { view, boneCm }) => {
 };
 
 /** The more bent of knee and hip. With the hip behind the plate, the line from ankle to shoulder. */
-export const bodyAngleAtTop: Reader = ({ finish }, { forward }) => {
+export const bodyAngleAtTop: Reader = ({ finish }, { forward, boneCm }) => {
   // Past upright is a lean-back, which has its own check.
   const openHip: Figure = (pose) =>
     forward * tiltOf(pose, 'hip', 'shoulder') < 0 ? 180 : hipAngle(pose);
@@ -59,9 +60,13 @@ export const bodyAngleAtTop: Reader = ({ finish }, { forward }) => {
       eitherSide(pose, (joint) => angleAt(joint('ankle'), joint('knee'), joint('shoulder'))),
       180 - 2 * forward * tiltOf(pose, 'knee', 'shoulder'),
     );
+  // Hips that hang back keep that line straight too, but they leave the shoulders low.
+  const isTall =
+    highest(finish, (pose) => cmApart(pose, 'knee', 'shoulder')).value >=
+    0.92 * (boneCm.thigh + boneCm.trunk);
   return firstSeen(
     highest(finish, (pose) => Math.min(kneeAngle(pose), openHip(pose))),
-    highest(finish, bodyLine),
+    isTall ? highest(finish, bodyLine) : UNSEEN,
   );
 };
 

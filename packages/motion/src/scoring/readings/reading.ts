@@ -8,6 +8,8 @@ import { around, isSeen, mean, median, quantile, stepsIn } from '../series';
 export interface Reading {
   value: number;
   atSec: number;
+  /** Read from the plate, so no doubt about a joint touches it. */
+  fromPlate?: boolean;
 }
 
 export type Reader = (rep: SeenRep, set: SeenSet) => Reading;

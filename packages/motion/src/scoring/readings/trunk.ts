@@ -4,7 +4,7 @@ import { BONES } from '../body/pose';
 import { timesOf } from '../reps/rep';
 import type { SeenSet } from '../seen-set';
 import { median } from '../series';
-import { beyond, firstSeen, highest, typical, UNSEEN, type Reader } from './reading';
+import { beyond, firstSeen, highest, lowest, typical, UNSEEN, type Reader } from './reading';
 
 /** Degrees forward of upright. From an angle it is worked out from how low the shoulders are. */
 const trunkLean =
@@ -21,20 +21,23 @@ const leanBack =
 
 const hipsOverShoulders: Figure = (pose) => cmAbove(pose, 'hip', 'shoulder');
 
-const earlyGain =
-  (figure: Figure): Reader =>
-  ({ wayUpFrom }) =>
-    beyond(highest(wayUpFrom(0.1, 0.6), figure), typical(wayUpFrom(0, 0.1), figure).value);
-
 /** How much further the hips rise than the shoulders once the weight is moving. */
-export const hipsAheadOfShoulders = earlyGain(hipsOverShoulders);
+export const hipsAheadOfShoulders: Reader = ({ wayUpFrom }) =>
+  beyond(
+    highest(wayUpFrom(0.1, 0.6), hipsOverShoulders),
+    typical(wayUpFrom(0, 0.1), hipsOverShoulders).value,
+  );
 
 /** A squatter's shoulders are behind the plate, which rides on them. */
 export const hipsAheadOfBar: Reader = (rep, set) => {
   const pxPerCm = usual(rep.wayUp, (pose) => pose.pxPerCm);
   const hipsOverPlate: Figure = (pose) =>
     pose.plate.y / set.platePxPerCm - placeOf(pose, 'hip').y / pxPerCm;
-  return firstSeen(earlyGain(hipsOverPlate)(rep, set), hipsAheadOfShoulders(rep, set));
+  const overPlate = beyond(
+    highest(rep.wayUpFrom(0, 0.6), hipsOverPlate),
+    lowest(rep.bottom, hipsOverPlate).value,
+  );
+  return firstSeen({ ...overPlate, fromPlate: true }, hipsAheadOfShoulders(rep, set));
 };
 
 export const leanBackInPress: Reader = ({ wayUp }, set) => beyond(highest(wayUp, leanBack(set)));

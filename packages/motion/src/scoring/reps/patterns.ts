@@ -64,7 +64,10 @@ const squat: LiftPattern = {
     // Lifting a knee closes the thigh too, but leaves the hips where they were.
     riseInPicture(rep, 'hip') > 6 &&
     !isSplit(rep),
-  isPlainly: (rep) => gain(rep, thighRise) > 14 && !handsHang(rep.bottom),
+  isPlainly: (rep) =>
+    gain(rep, thighRise) > 14 &&
+    ![rep.bottom, rep.wayUpFrom(0, 0.5)].some(handsHang) &&
+    !(isClear(rep.wayUp, 'wrist') && usual(rep.bottom, handRise) < -38),
 };
 
 const deadlift: LiftPattern = {
@@ -81,6 +84,7 @@ const deadlift: LiftPattern = {
     !(usual(rep.bottom, above('wrist', 'knee')) > 22),
   isPlainly: (rep) =>
     handsHang(rep.wayUpFrom(0, 0.5)) &&
+    !(isClear(rep.top, 'elbow') && gain(rep, elbowRise) > 13) &&
     usual(rep.bottom, above('wrist', 'knee')) < 0 &&
     usual(rep.bottom, trunkRise) < 36 &&
     usual(rep.bottom, thighRise) > 5,

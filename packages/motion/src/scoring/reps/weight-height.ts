@@ -5,9 +5,10 @@ import { around, clamp, fillGaps, isSeen, mean, median, orElse, smooth, stepsIn 
 import type { Pattern } from './patterns';
 
 const MOST_JITTER_CM = 8;
-const PLATE_SHARE = 0.75;
+/** Of the plate's travel, which being nearer the lens enlarges. */
+const LEAST_BODY_SHARE = 0.5;
 /** Under this correlation with the body, the tracked plate is not the one being lifted. */
-const LEAST_AGREEMENT = 0.6;
+const LEAST_AGREEMENT = 0.45;
 
 /** The plate is far steadier than any joint, so it leads wherever it was tracked. */
 function ledByPlate(body: number[], plate: number[]): number[] {
@@ -19,11 +20,10 @@ function ledByPlate(body: number[], plate: number[]): number[] {
   const [bodyScores, plateScores] = [standardised(alongside), standardised(plate)];
   const agreement = mean(bodyScores.map((score, step) => score * (plateScores[step] ?? NaN)));
   if (!(agreement >= LEAST_AGREEMENT)) return body;
-  const pull = PLATE_SHARE * (deviation(alongside) ?? NaN);
-  return body.map(
-    (height, step) =>
-      height + orElse(pull * ((plateScores[step] ?? NaN) - (bodyScores[step] ?? NaN)), 0),
-  );
+  // Joints lost behind the plate move too little, so the plate also sets a least size.
+  const size = Math.max(deviation(alongside) ?? 0, LEAST_BODY_SHARE * (deviation(plate) ?? 0));
+  const centre = mean(alongside);
+  return body.map((height, step) => orElse(centre + size * (plateScores[step] ?? NaN), height));
 }
 
 /**
@@ -49,6 +49,6 @@ export function weightHeights(poses: readonly Pose[], { heights, carrier }: Patt
         poses.map((pose) => -placeOf(pose, carrier).y / pxPerCm),
       )
     : body;
-  const plate = poses.map((pose) => -pose.plate.y);
+  const plate = poses.map((pose) => -pose.plate.y / pxPerCm);
   return smooth(ledByPlate(steady, plate), 0.07);
 }

@@ -91,7 +91,7 @@ function amountsToASet(reps: Rep[], { leastTravel, usualTravel }: Pattern, poses
   const travel = totalTravel(reps);
   if (travel >= 0.55 * usualTravel) return true;
   return (
-    travel >= 1.6 * leastTravel && reps.every((rep) => returnsHome(rep) && isRooted(rep, poses))
+    travel >= 1.2 * leastTravel && reps.every((rep) => returnsHome(rep) && isRooted(rep, poses))
   );
 }
 

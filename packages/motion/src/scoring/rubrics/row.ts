@@ -146,7 +146,6 @@ export const row: Rubric = {
       ),
       // The shortest stroke of the five lifts.
       limit: 0.5,
-      major: 0.25,
       appliesTo: (set) => !(usualHinge(set) >= PENDLAY_DEGREES),
     },
     consistency(

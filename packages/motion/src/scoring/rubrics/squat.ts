@@ -63,6 +63,8 @@ export const squat: Rubric = {
       read: hipsAheadOfBar,
       limit: 8,
       major: 17,
+      // Behind a plate that was not tracked, the model still half believes in a shoulder.
+      sureFrom: 0.55,
       weight: 30,
       good: 'Your hips and chest rose together.',
       fault: 'Your hips shot up ahead of your chest',
