@@ -2,13 +2,9 @@ import { View } from 'react-native';
 import { haptic } from '@/platform/haptics';
 import { corner, space, themedStyles, TOUCH } from '@/theme';
 import { Labelled } from './fields';
+import type { Option } from './options';
 import { Text } from './text';
 import { Touchable } from './touchable';
-
-export interface Option<Value> {
-  value: Value;
-  label: string;
-}
 
 interface ChipProps {
   label: string;

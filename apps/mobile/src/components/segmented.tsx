@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { haptic } from '@/platform/haptics';
 import { corner, space, themedStyles, TOUCH } from '@/theme';
-import type { Option } from './chips';
+import type { Option } from './options';
 import { Text } from './text';
 import { Touchable } from './touchable';
 

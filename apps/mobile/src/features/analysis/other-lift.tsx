@@ -1,5 +1,5 @@
 import { LIFT_LABELS, LIFT_TYPES, type FormAnalysis } from '@midfoot/shared';
-import { Banner, Button, choose, Column, Row, Rows } from '@/components';
+import { Banner, Button, choose, Column, liftOption, Row, Rows } from '@/components';
 import { RequestProblem } from '@/features/shell/request-problem';
 import { useRerun } from './use-rerun';
 
@@ -37,7 +37,7 @@ export function ChangeLift({ analysis: { id, liftType } }: { analysis: FormAnaly
     const lift = await choose({
       title: 'Which lift is this?',
       message: 'The new result takes the place of this one.',
-      choices: others.map((value) => ({ value, label: LIFT_LABELS[value] })),
+      choices: others.map(liftOption),
     });
     if (lift) rerun.mutate(lift);
   }

@@ -1,7 +1,6 @@
 import { formatNumber, type MeasuredRep, type Measurement } from '@midfoot/shared';
 import { ScrollView } from 'react-native';
-import { Column, Inline, Text, Touchable } from '@/components';
-import { scoreTone } from '@/features/form-check/score-gauge';
+import { Column, Inline, scoreTone, Text, Touchable } from '@/components';
 import { usePlaybackState, type Playback } from '@/features/replay/playback';
 import { corner, space, themedStyles } from '@/theme';
 

@@ -1,8 +1,7 @@
 import type { FormAnalysis, MeasuredCheck, MeasuredRep } from '@midfoot/shared';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Column, IconButton, Touchable } from '@/components';
-import { PictureLabel } from '@/features/media/picture-label';
+import { Column, IconButton, PictureLabel, Touchable } from '@/components';
 import type { Playback } from '@/features/replay/playback';
 import { Stage } from '@/features/replay/stage';
 import { Transport } from '@/features/replay/transport';

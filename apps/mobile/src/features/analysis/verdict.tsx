@@ -9,9 +9,8 @@ import {
   type FormAnalysis,
 } from '@midfoot/shared';
 import { useState } from 'react';
-import { Card, Column, Inline, Tag, Text } from '@/components';
+import { Card, Column, Inline, ScoreGauge, scoreTone, Tag, Text } from '@/components';
 import { CoachProse } from '@/features/coach';
-import { ScoreGauge, scoreTone } from '@/features/form-check/score-gauge';
 import { useToday } from '@/platform/today';
 import { useUnits } from '@/sync';
 import { notAssessed, RISKS } from './safety';

@@ -1,6 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { Text } from '@/components';
-import { PictureLabel } from '@/features/media/picture-label';
+import { PictureLabel, Text } from '@/components';
 import { corner, darkPalette, space } from '@/theme';
 
 interface FramingGuideProps {

@@ -1,6 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import {
-  capitalize,
   CARDIO_TYPES,
   daySchema,
   distance,
@@ -15,7 +14,6 @@ import { useState } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 import {
   Button,
-  Segmented,
   Column,
   confirmUnlikely,
   DayField,
@@ -25,17 +23,19 @@ import {
   IconButton,
   Inline,
   Screen,
+  Segmented,
   toast,
   useDiscardGuard,
+  wordOption,
 } from '@/components';
-import { useDeletable } from '@/features/log/use-deletable';
 import { NotFoundScreen } from '@/features/shell/not-found-screen';
+import { useDeletable } from '@/features/shell/use-deletable';
 import { newId } from '@/platform/ids';
 import { useToday } from '@/platform/today';
 import { saveRecord, useRecords, useUnits } from '@/sync';
 import { cardioAsTyped, cardioFormSchema } from './cardio-form';
 
-const TYPE_OPTIONS = CARDIO_TYPES.map((value) => ({ value, label: capitalize(value) }));
+const TYPE_OPTIONS = CARDIO_TYPES.map(wordOption);
 
 /** Shows how a duration was read: 27.30 is 27 min 18 s, and 1:05 is not an hour. */
 function spelledOut(minutes: number) {

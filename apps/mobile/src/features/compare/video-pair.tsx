@@ -10,8 +10,7 @@ import {
 } from '@midfoot/shared';
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { Column, IconButton, Inline, Row, Rows, Text } from '@/components';
-import { PictureLabel } from '@/features/media/picture-label';
+import { Column, IconButton, Inline, PictureLabel, Row, Rows, Text } from '@/components';
 import { usePlayback } from '@/features/replay/playback';
 import { Stage } from '@/features/replay/stage';
 import { Transport } from '@/features/replay/transport';

@@ -1,37 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import {
-  capitalize,
-  customExerciseSchema,
-  EQUIPMENT,
-  findExercise,
-  MUSCLE_GROUPS,
-  type CustomExercise,
-  type LoadKind,
-} from '@midfoot/shared';
+import { customExerciseSchema, findExercise, type CustomExercise } from '@midfoot/shared';
 import { Controller, useForm } from 'react-hook-form';
-import {
-  Button,
-  Chips,
-  Column,
-  confirmDiscard,
-  FormField,
-  MultiChips,
-  Sheet,
-  type Option,
-} from '@/components';
+import { Button, Chips, Column, confirmDiscard, FormField, MultiChips, Sheet } from '@/components';
 import { newId } from '@/platform/ids';
 import { getRecords } from '@/sync';
 import { deleteCustomExercise, saveCustomExercise } from './custom-exercises';
-
-const asOption = <Value extends string>(value: Value) => ({ value, label: capitalize(value) });
-export const MUSCLE_OPTIONS = MUSCLE_GROUPS.map(asOption);
-const EQUIPMENT_OPTIONS = EQUIPMENT.map(asOption);
-export const LOAD_OPTIONS: Option<LoadKind>[] = [
-  { value: 'weighted', label: 'Weight and reps' },
-  { value: 'bodyweight', label: 'Bodyweight reps' },
-  { value: 'assisted', label: 'Assisted reps' },
-  { value: 'timed', label: 'Time' },
-];
+import { EQUIPMENT_OPTIONS, LOAD_OPTIONS, MUSCLE_OPTIONS } from './exercise-options';
 
 const formSchema = (ownId: string | undefined) =>
   customExerciseSchema

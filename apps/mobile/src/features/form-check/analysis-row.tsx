@@ -10,12 +10,11 @@ import {
   type FormAnalysis,
 } from '@midfoot/shared';
 import { StyleSheet } from 'react-native';
-import { Card, Column, Tag, Text } from '@/components';
+import { Card, Column, ScoreGauge, Tag, Text } from '@/components';
 import { StoredPicture } from '@/features/media/picture';
 import { useToday } from '@/platform/today';
 import { useUnits } from '@/sync';
 import { space } from '@/theme';
-import { ScoreGauge } from './score-gauge';
 
 function headline(analysis: FormAnalysis): string | undefined {
   const { status, error, measurement } = analysis;

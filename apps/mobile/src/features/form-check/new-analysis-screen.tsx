@@ -1,4 +1,4 @@
-import { LIFT_LABELS, LIFT_TYPES, unlikelySet, weight } from '@midfoot/shared';
+import { LIFT_TYPES, unlikelySet, weight } from '@midfoot/shared';
 import { useMutation } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useController } from 'react-hook-form';
@@ -9,6 +9,7 @@ import {
   FormField,
   goBack,
   Inline,
+  liftOption,
   OfflineBanner,
   Screen,
   toast,
@@ -25,7 +26,7 @@ import { ClipPreview } from './clip-preview';
 import { clipUploads, type ClipDetails } from './clip-uploads';
 import { FilmingGuide } from './filming-guide';
 
-const LIFTS = LIFT_TYPES.map((value) => ({ value, label: LIFT_LABELS[value] }));
+const LIFTS = LIFT_TYPES.map(liftOption);
 
 export function NewAnalysisScreen() {
   const params = useLocalSearchParams<ClipParams>();

@@ -11,8 +11,7 @@ import {
 } from '@midfoot/shared';
 import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
-import { Card, Column, Icon, Inline, Text, type IconName } from '@/components';
-import { scoreTone } from '@/features/form-check/score-gauge';
+import { Card, Column, Icon, Inline, scoreTone, Text, type IconName } from '@/components';
 import { useBadges, usePointEvents } from '@/features/rewards/use-rewards';
 import { useToday } from '@/platform/today';
 import { useRecords } from '@/sync';

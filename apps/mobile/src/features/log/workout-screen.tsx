@@ -21,11 +21,11 @@ import {
 } from '@/components';
 import { usePersonalRecords } from '@/features/rewards/use-rewards';
 import { NotFoundScreen } from '@/features/shell/not-found-screen';
+import { useDeletable } from '@/features/shell/use-deletable';
 import { startWorkout } from '@/features/workout/open-workout';
 import { useRecords, useUnits } from '@/sync';
 import { Confetti } from './confetti';
 import { LoggedExercise } from './logged-exercise';
-import { useDeletable } from './use-deletable';
 import { PointsEarned, RecordsSet } from './workout-rewards';
 
 const EXERCISES_IN_VIEW = 3;

@@ -1,9 +1,8 @@
 import { capitalize, formatDay, type ProgressPhoto } from '@midfoot/shared';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Column, Inline, List, Text, Touchable } from '@/components';
+import { Column, Inline, List, PictureLabel, Text, Touchable } from '@/components';
 import { StoredPicture } from '@/features/media/picture';
-import { PictureLabel } from '@/features/media/picture-label';
 import { space } from '@/theme';
 
 const COLUMNS = [0, 1, 2];

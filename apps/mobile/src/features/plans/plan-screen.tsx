@@ -1,8 +1,8 @@
 import { countOf, listOf, WEEKDAY_NAMES } from '@midfoot/shared';
 import { router, useLocalSearchParams } from 'expo-router';
 import { Button, Column, Inline, Screen, Text } from '@/components';
-import { useDeletable } from '@/features/log/use-deletable';
 import { NotFoundScreen } from '@/features/shell/not-found-screen';
+import { useDeletable } from '@/features/shell/use-deletable';
 import { startWorkout } from '@/features/workout/open-workout';
 import { putOnSchedule, useScheduledWeek } from './plan-actions';
 import { PlanDays } from './plan-days';

@@ -7,7 +7,7 @@ import {
 } from '@midfoot/shared';
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { Chips, Row, Rows, Section, Text } from '@/components';
+import { Chips, liftOption, Row, Rows, Section, Text } from '@/components';
 import { TimeChart, useRange } from '@/components/charts';
 import { useRecords } from '@/sync';
 
@@ -44,10 +44,7 @@ export function FormScoreTrend() {
           <Chips
             hideLabel
             label="Lift"
-            options={lifts.map(({ liftType }) => ({
-              value: liftType,
-              label: LIFT_LABELS[liftType],
-            }))}
+            options={lifts.map(({ liftType }) => liftOption(liftType))}
             value={shown.liftType}
             onChange={setPicked}
           />

@@ -1,8 +1,7 @@
 import type { MeasuredRep } from '@midfoot/shared';
 import Slider from '@react-native-community/slider';
 import { StyleSheet, View } from 'react-native';
-import { Inline, Text } from '@/components';
-import { scoreTone } from '@/features/form-check/score-gauge';
+import { Inline, scoreTone, Text } from '@/components';
 import { corner, TOUCH, usePalette } from '@/theme';
 import { usePlaybackState, type Playback } from './playback';
 

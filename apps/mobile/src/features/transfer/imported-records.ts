@@ -2,6 +2,7 @@ import { liftKey } from '@midfoot/shared';
 import { withOwnExercises, type Logs, type NewExercise } from '@midfoot/shared/csv';
 import { v5 } from 'uuid';
 import { newId } from '@/platform/ids';
+import { pace } from '@/platform/pace';
 import {
   deleteRecord,
   deleteRecords,
@@ -14,7 +15,6 @@ import {
 } from '@/sync';
 import type { ChosenExport } from './choose-export';
 import { entryCount } from './logs';
-import { pace } from './pace';
 
 const LOG_TYPES = ['workout', 'cardioEntry', 'bodyEntry'] as const;
 

@@ -2,7 +2,7 @@ import { capitalize, countOf, listOf } from '@midfoot/shared';
 import type { NewExercise } from '@midfoot/shared/csv';
 import { useState } from 'react';
 import { Button, Chips, MultiChips, Row, Section, Sheet, Text } from '@/components';
-import { LOAD_OPTIONS, MUSCLE_OPTIONS } from '@/features/exercises/custom-exercise-sheet';
+import { LOAD_OPTIONS, MUSCLE_OPTIONS } from '@/features/exercises/exercise-options';
 import { ShortList } from './short-list';
 
 interface NewExercisesProps {

@@ -1,8 +1,8 @@
 import { readExport, type ReadOptions } from '@midfoot/shared/csv';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
+import { pace } from '@/platform/pace';
 import type { ChosenExport } from './choose-export';
-import { pace } from './pace';
 
 /** Reads the file, and again whenever an option changes. The last reading shows meanwhile. */
 export function useExportReading(file: ChosenExport, options: Omit<ReadOptions, 'onProgress'>) {

@@ -12,7 +12,17 @@ import {
 } from '@midfoot/shared';
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { Banner, Button, Chips, Column, Row, Rows, Scroll, Section } from '@/components';
+import {
+  Banner,
+  Button,
+  Chips,
+  Column,
+  liftOption,
+  Row,
+  Rows,
+  Scroll,
+  Section,
+} from '@/components';
 import { useScheduledDay } from '@/features/plans/plan-actions';
 import { useClock } from '@/platform/clock';
 import { useToday } from '@/platform/today';
@@ -20,7 +30,7 @@ import { useDeviceValue, useRecords } from '@/sync';
 import { runningWarmup, showCountdown, startWarmup, type RunningWarmup } from './running-warmup';
 import { hintFor } from './step-hints';
 
-const LIFT_OPTIONS = WARMUP_LIFTS.map((value) => ({ value, label: LIFT_LABELS[value] }));
+const LIFT_OPTIONS = WARMUP_LIFTS.map(liftOption);
 
 function ResumeWarmup({ lift, countdown }: RunningWarmup) {
   const left = useClock((nowMs) => countdownLeft(countdown, nowMs));

@@ -1,35 +1,12 @@
 import { draftProgress, formatClock, secondsUntil, type WorkoutDraft } from '@midfoot/shared';
 import { useIsFocused } from 'expo-router';
-import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
 import { Column, Icon, Text, Touchable } from '@/components';
 import { useClock } from '@/platform/clock';
-import { haptic } from '@/platform/haptics';
 import { useAccountData } from '@/sync';
 import { space, themedStyles } from '@/theme';
 import { openWorkout, showOpenWorkout } from './open-workout';
-import { stopRest, useRest } from './rest';
-
-const REST_OVER_SHOWS_MS = 60_000;
-
-function RestAlarm() {
-  const endsAtMs = useRest()?.endsAtMs;
-  useEffect(() => {
-    if (endsAtMs === undefined) return;
-    const leftMs = endsAtMs - Date.now();
-    const ring = () => {
-      haptic('timeUp');
-      AccessibilityInfo.announceForAccessibility('Rest is over');
-    };
-    const alarm = leftMs > 0 ? setTimeout(ring, leftMs) : undefined;
-    const tidying = setTimeout(stopRest, leftMs + REST_OVER_SHOWS_MS);
-    return () => {
-      clearTimeout(alarm);
-      clearTimeout(tidying);
-    };
-  }, [endsAtMs]);
-  return null;
-}
+import { useRest } from './rest';
+import { RestAlarm } from './rest-alarm';
 
 function ResumeBar({ draft }: { draft: WorkoutDraft }) {
   const styles = useStyles();

@@ -21,7 +21,8 @@ import {
 } from './open-workout';
 import { OpenWorkoutStats } from './open-workout-stats';
 import { useRest } from './rest';
-import { RestBar, RestLengthButton } from './rest-bar';
+import { RestBar } from './rest-bar';
+import { RestLengthButton } from './rest-length-button';
 import { settleDraft } from './settle-draft';
 import { WorkoutEditor } from './workout-editor';
 

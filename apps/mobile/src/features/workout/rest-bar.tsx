@@ -1,10 +1,8 @@
 import { formatClock, secondsUntil } from '@midfoot/shared';
 import { useKeepAwake } from 'expo-keep-awake';
-import { useState } from 'react';
-import { Button, Chips, Column, IconButton, Inline, ProgressBar, Sheet, Text } from '@/components';
+import { Button, Column, Inline, ProgressBar, Text } from '@/components';
 import { useClock } from '@/platform/clock';
-import { savePreferences } from '@/sync';
-import { adjustRest, stopRest, useRestSeconds, type Rest } from './rest';
+import { adjustRest, stopRest, type Rest } from './rest';
 
 const STEP_SECONDS = 15;
 
@@ -45,35 +43,5 @@ export function RestBar({ rest: { endsAtMs, seconds } }: { rest: Rest }) {
         <Button compact kind="secondary" label={isOver ? 'Hide' : 'Skip'} onPress={stopRest} />
       </Inline>
     </Column>
-  );
-}
-
-const REST_OPTIONS = [0, 30, 45, 60, 90, 120, 150, 180, 240, 300].map((value) => ({
-  value,
-  label: value ? formatClock(value) : 'Off',
-}));
-
-export function RestLengthButton() {
-  const [open, setOpen] = useState(false);
-  const restSeconds = useRestSeconds();
-  return (
-    <>
-      <IconButton icon="timer-outline" label="Set the rest timer" onPress={() => setOpen(true)} />
-      {open && (
-        <Sheet title="Rest timer" onClose={() => setOpen(false)}>
-          <Text tone="soft">It starts when you tick a set. A warm-up gets a minute at most.</Text>
-          <Chips
-            label="Rest between sets"
-            hideLabel
-            options={REST_OPTIONS}
-            value={restSeconds}
-            onChange={(seconds) => {
-              savePreferences({ restSeconds: seconds });
-              setOpen(false);
-            }}
-          />
-        </Sheet>
-      )}
-    </>
   );
 }

@@ -1,6 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import {
-  capitalize,
   EQUIPMENT,
   PLAN_DAYS,
   planRequestSchema,
@@ -21,6 +20,7 @@ import {
   Screen,
   Segmented,
   Text,
+  wordOption,
 } from '@/components';
 import { RequestProblem } from '@/features/shell/request-problem';
 import { useOnline } from '@/platform/network';
@@ -44,7 +44,7 @@ const DAY_OPTIONS = Array.from({ length: PLAN_DAYS.max - PLAN_DAYS.min + 1 }, (_
 }));
 
 const EQUIPMENT_OPTIONS = EQUIPMENT.filter((kind) => !['bodyweight', 'other'].includes(kind)).map(
-  (value) => ({ value, label: capitalize(value) }),
+  wordOption,
 );
 
 /** The answers are kept as they change: for a spell offline, and for the next plan. */

@@ -1,6 +1,6 @@
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { Text } from '@/components';
 import { corner, darkPalette, space } from '@/theme';
+import { Text } from './text';
 
 /** A few words over a picture, light on dark in either theme. `style` places them. */
 export function PictureLabel({ text, style }: { text: string; style: StyleProp<ViewStyle> }) {

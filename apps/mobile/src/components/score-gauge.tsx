@@ -1,8 +1,8 @@
 import { scoreBand, type ScoreBand } from '@midfoot/shared';
 import { StyleSheet, View } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
-import { Text } from '@/components';
 import { usePalette, type StateTone } from '@/theme';
+import { Text } from './text';
 
 const BAND_TONES: Record<ScoreBand, StateTone> = {
   poor: 'bad',
