@@ -2,11 +2,11 @@ import type { SessionGrant } from '@midfoot/shared';
 import { create } from 'zustand';
 import { sessionVault } from '@/platform/session-vault';
 
-export interface Session extends SessionGrant {
+interface Session extends SessionGrant {
   email: string;
 }
 
-export type SessionEnd = 'signed-out' | 'refused' | 'deleted';
+type SessionEnd = 'signed-out' | 'refused' | 'deleted';
 
 interface SessionState {
   session?: Session;

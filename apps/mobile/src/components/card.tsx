@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { corner, space, themedStyles } from '@/theme';
 import { Column, Inline } from './layout';
-import { Text } from './text';
+import { GroupHeading } from './text';
 import { Touchable } from './touchable';
 
 interface CardProps {
@@ -35,9 +35,7 @@ export function Section({ title, action, children }: SectionProps) {
   return (
     <Column role="group" aria-label={title}>
       <Inline>
-        <Text role="heading" aria-level={2} kind="caps" tone="faint" style={styles.title}>
-          {title}
-        </Text>
+        <GroupHeading style={styles.title}>{title}</GroupHeading>
         {action && <View style={styles.action}>{action}</View>}
       </Inline>
       {children}

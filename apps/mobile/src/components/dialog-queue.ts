@@ -16,7 +16,7 @@ interface Question<Value> {
   choices: readonly Choice<Value>[];
 }
 
-export interface OpenQuestion extends Question<unknown> {
+interface OpenQuestion extends Question<unknown> {
   id: number;
   /** With the chosen choice's place, or nothing when dismissed. */
   answer(index?: number): void;

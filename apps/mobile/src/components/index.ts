@@ -32,3 +32,5 @@ export * from './text';
 export * from './toast';
 export * from './touchable';
 export * from './two-columns';
+export * from './use-width';
+export * from './views-tab';

@@ -1,7 +1,7 @@
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 import { themedStyles, typeScale, type TextKind, type Tone } from '@/theme';
 
-export interface TextProps extends NativeTextProps {
+interface TextProps extends NativeTextProps {
   kind?: TextKind;
   tone?: Tone;
   centered?: boolean;
@@ -31,6 +31,11 @@ export function Text({
       {...rest}
     />
   );
+}
+
+/** Opens a section, or a run of a list's rows. */
+export function GroupHeading(props: TextProps) {
+  return <Text role="heading" aria-level={2} kind="caps" tone="faint" {...props} />;
 }
 
 const styles = StyleSheet.create({

@@ -10,3 +10,6 @@ export function pace(onProgress: (share: number) => void): (share: number) => Pr
     resumedAt = performance.now();
   };
 }
+
+/** Lets a spinner show before work that cannot be paced. */
+export const letScreenDraw = () => new Promise((resume) => setTimeout(resume, 30));

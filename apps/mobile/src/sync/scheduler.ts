@@ -1,7 +1,7 @@
 import { RECORD_TYPES, type PullAnswer } from '@midfoot/shared';
 import { create } from 'zustand';
 import { api, messageOf } from '@/api';
-import { onForeground } from '@/platform/foreground';
+import { onChanceToSend } from '@/platform/foreground';
 import { useOnline } from '@/platform/network';
 import { accountData, useAccountData } from './account-data';
 import { exchangeRecords, type SyncServer } from './exchange';
@@ -78,14 +78,11 @@ export function syncNow(): Promise<void> {
 /** Syncs after a short pause, so that a burst of edits travels together. */
 export const syncSoon = () => syncIn(AFTER_EDIT_MS);
 
-/** Syncs now, on reconnecting and on returning to the app. Returns the way to stop. */
+/** Returns the way to stop. */
 export function keepSynced(): () => void {
-  const stopNetwork = useOnline.subscribe((online) => online && syncNow());
-  const stopForeground = onForeground(syncNow);
-  void syncNow();
+  const stop = onChanceToSend(syncNow);
   return () => {
-    stopNetwork();
-    stopForeground();
+    stop();
     clearTimeout(timer);
     useSyncStatus.setState(IDLE, true);
   };

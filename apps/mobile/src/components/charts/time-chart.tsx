@@ -12,7 +12,7 @@ import { dotsPath, linePath, nearestTo, PLOT, timeAxis, valueScale, type Spot } 
 import { useChartWidth } from './use-chart-width';
 import type { ChartRange } from './use-range';
 
-export interface ChartPoint extends DatedValue {
+interface ChartPoint extends DatedValue {
   /** Drawn in gold. */
   isRecord?: boolean;
   /** Drawn hollow, and left out of the line. */

@@ -10,7 +10,7 @@ import {
 import { HAS_IN_APP_CAMERA } from '@/platform/picker-traits';
 import { mediaProblem, WRONG_FORMAT } from './media-problem';
 
-export type CaptureProblem = { denied: 'camera' | 'library' } | { refusal: string };
+type CaptureProblem = { denied: 'camera' | 'library' } | { refusal: string };
 
 /** Gets a video or photo from the camera or the library, and holds only one within the limits. */
 export function useCapture(kind: MediaKind) {

@@ -45,7 +45,7 @@ export function cardioFormSchema(units: Units, saved?: CardioEntry) {
   });
 }
 
-export type CardioTyped = z.input<ReturnType<typeof cardioFormSchema>>;
+type CardioTyped = z.input<ReturnType<typeof cardioFormSchema>>;
 
 export function cardioAsTyped(
   entry: Pick<CardioEntry, 'type' | 'date'> & Partial<CardioEntry>,

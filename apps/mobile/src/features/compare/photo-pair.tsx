@@ -3,7 +3,6 @@ import {
   capitalize,
   daysBetween,
   dotted,
-  formatChange,
   formatDay,
   formatNumber,
   weight,
@@ -51,11 +50,7 @@ export function PhotoPair({ pair }: { pair: Pair<ProgressPhoto> }) {
       <Stats>
         <Stat label="Time between" value={formatNumber(days)} unit={days === 1 ? 'day' : 'days'} />
         {kg.left !== undefined && kg.right !== undefined && (
-          <Stat
-            label="Weight change"
-            value={formatChange(weight.fromStored(kg.right - kg.left, units))}
-            unit={weight.unit(units)}
-          />
+          <Stat label="Weight change" {...weight.change(kg.right - kg.left, units)} />
         )}
       </Stats>
       {left.pose !== right.pose && (

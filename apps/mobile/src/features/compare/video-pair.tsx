@@ -10,7 +10,7 @@ import {
 } from '@midfoot/shared';
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { Column, IconButton, Inline, PictureLabel, Row, Rows, Text } from '@/components';
+import { Column, Inline, PictureLabel, Row, Rows, Stepper } from '@/components';
 import { usePlayback } from '@/features/replay/playback';
 import { Stage } from '@/features/replay/stage';
 import { Transport } from '@/features/replay/transport';
@@ -79,25 +79,18 @@ export function VideoPair({ pair }: { pair: Pair<FormAnalysis> }) {
             title="Offset"
             detail={nudgeSec ? 'Moves the right video' : 'First reps lined up'}
             control={
-              <>
-                <IconButton
-                  repeatable
-                  icon="remove"
-                  label="Move right video back"
-                  disabled={offsets.left > left.durationSec - 1}
-                  onPress={() => nudge(-NUDGE_SEC)}
-                />
-                <Text kind="label" tabular centered style={styles.nudge}>
-                  {formatChange(nudgeSec)} s
-                </Text>
-                <IconButton
-                  repeatable
-                  icon="add"
-                  label="Move right video forward"
-                  disabled={offsets.right > right.durationSec - 1}
-                  onPress={() => nudge(NUDGE_SEC)}
-                />
-              </>
+              <Stepper
+                value={`${formatChange(nudgeSec)} s`}
+                down={{
+                  label: 'Move right video back',
+                  disabled: offsets.left > left.durationSec - 1,
+                }}
+                up={{
+                  label: 'Move right video forward',
+                  disabled: offsets.right > right.durationSec - 1,
+                }}
+                onStep={(direction) => nudge(direction * NUDGE_SEC)}
+              />
             }
           />
         </Rows>
@@ -109,5 +102,4 @@ export function VideoPair({ pair }: { pair: Pair<FormAnalysis> }) {
 const styles = StyleSheet.create({
   video: { overflow: 'hidden', borderRadius: corner.card },
   score: { left: space.sm, top: space.sm, maxWidth: '90%' },
-  nudge: { minWidth: 44 },
 });

@@ -1,6 +1,6 @@
-import { capitalize, type Exercise } from '@midfoot/shared';
+import { capitalize, dotted, type Exercise } from '@midfoot/shared';
 import { StyleSheet, View } from 'react-native';
-import { CheckRow, IconButton, Text } from '@/components';
+import { CheckRow, GroupHeading, IconButton } from '@/components';
 import { space } from '@/theme';
 
 interface ExerciseRowProps {
@@ -17,14 +17,10 @@ export function ExerciseRow({ exercise, heading, picked, onPick, onEdit }: Exerc
   const facts = [muscleGroups.join(', '), equipment === 'other' ? '' : equipment];
   return (
     <View style={styles.fullWidth}>
-      {heading ? (
-        <Text role="heading" aria-level={2} kind="caps" tone="faint" style={styles.heading}>
-          {heading}
-        </Text>
-      ) : null}
+      {heading ? <GroupHeading style={styles.heading}>{heading}</GroupHeading> : null}
       <CheckRow
         title={name}
-        detail={facts.filter(Boolean).map(capitalize).join(' · ')}
+        detail={dotted(...facts.map(capitalize))}
         checked={picked}
         onChange={(checked) => onPick(name, checked)}
         control={

@@ -3,9 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import { usePathname } from 'expo-router';
 import { useEffect } from 'react';
 import { api, ApiError } from '@/api';
-import { photoUploads } from '@/features/photos/photo-uploads';
 import { accountData, getRecord, receiveRecord, syncNow, useRecords } from '@/sync';
-import { clipUploads } from './clip-uploads';
 import { announceOutcomes } from './outcome-news';
 
 const POLL_MS = { quick: 500, slow: 3000 };
@@ -39,11 +37,9 @@ function Poll({ id }: { id: string }) {
   return null;
 }
 
-/** Sends waiting clips and photos, and follows unfinished analyses, whichever screen is open. */
+/** Follows unfinished analyses and tells how they end, whichever screen is open. */
 export function FormCheckWatcher() {
   const openPath = usePathname();
-  useEffect(() => clipUploads.keepSending(), []);
-  useEffect(() => photoUploads.keepSending(), []);
   useEffect(() => announceOutcomes(openPath), [openPath]);
   return useRecords('formAnalysis')
     .filter((analysis) => isPending(analysis) || analysis.mediaPending)

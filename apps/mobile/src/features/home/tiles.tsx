@@ -1,4 +1,5 @@
 import {
+  AI_ESTIMATE,
   BADGE_CODES,
   currentStreak,
   daysBetween,
@@ -86,7 +87,7 @@ export function FormScoreTile() {
       {...tile}
       tone={scoreTone(latest.value)}
       value={String(latest.value)}
-      unit={latest.estimated ? 'AI estimate' : scoreBand(latest.value)}
+      unit={latest.estimated ? AI_ESTIMATE : scoreBand(latest.value)}
       detail={`${LIFT_LABELS[latest.liftType]} · ${formatDay(latest.date, daysBetween(latest.date, today) < 365 ? 'd MMM' : 'MMM yyyy')}`}
       href={`/analysis/${latest.analysisId}`}
     />

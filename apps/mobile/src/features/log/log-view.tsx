@@ -2,7 +2,7 @@ import { formatDay, isWorkout, mergeLog, searchLog, type LogEntry } from '@midfo
 import { router } from 'expo-router';
 import { useDeferredValue, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { Button, Column, EmptyState, List, Text, TextField } from '@/components';
+import { Button, Column, EmptyState, GroupHeading, List, TextField } from '@/components';
 import { useRecords } from '@/sync';
 import { space } from '@/theme';
 import { CardioCard, WorkoutCard } from './log-cards';
@@ -16,9 +16,7 @@ function Entry({ entry, opensMonth }: { entry: LogEntry; opensMonth: boolean }) 
   return (
     <Column>
       {opensMonth && (
-        <Text role="heading" aria-level={2} kind="caps" tone="faint" style={styles.month}>
-          {formatDay(entry.date, 'MMMM yyyy')}
-        </Text>
+        <GroupHeading style={styles.month}>{formatDay(entry.date, 'MMMM yyyy')}</GroupHeading>
       )}
       {isWorkout(entry) ? <WorkoutCard workout={entry} /> : <CardioCard entry={entry} />}
     </Column>

@@ -1,7 +1,6 @@
 import {
   formatDay,
   formatMinutes,
-  formatNumber,
   weight,
   workoutMinutes,
   workoutTitle,
@@ -82,11 +81,7 @@ export function WorkoutScreen() {
       <Stats>
         {!!minutes && <Stat label="Duration" value={formatMinutes(Math.max(1, minutes))} />}
         <Stat label="Sets" value={sets} />
-        <Stat
-          label="Volume"
-          value={formatNumber(weight.fromStored(volumeKg, units), 0)}
-          unit={weight.unit(units)}
-        />
+        <Stat label="Volume" {...weight.figure(volumeKg, units, 0)} />
       </Stats>
       {records.length > 0 && <RecordsSet records={records} />}
       <Section title="Exercises">

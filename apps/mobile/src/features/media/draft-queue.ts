@@ -1,9 +1,8 @@
 import type { StoredMedia } from '@midfoot/shared';
 import { create } from 'zustand';
 import { ApiError, messageOf } from '@/api';
-import { onForeground } from '@/platform/foreground';
+import { onChanceToSend } from '@/platform/foreground';
 import { newId } from '@/platform/ids';
-import { useOnline } from '@/platform/network';
 import { accountData, draftValue, savedOnDevice, useDeviceValue, type DeviceValue } from '@/sync';
 
 /** A file that stays on this device until the server has both it and its record. */
@@ -79,15 +78,12 @@ export abstract class DraftQueue<Details> {
     this.remove(id);
   }
 
-  /** Sends the drafts now, on reconnecting and on returning to the app. Returns the way to stop. */
+  /** Returns the way to stop. */
   keepSending(): () => void {
     const sendAll = () => this.all().forEach(({ id, refused }) => refused || this.send(id));
-    const stopNetwork = useOnline.subscribe((online) => online && sendAll());
-    const stopForeground = onForeground(sendAll);
-    sendAll();
+    const stop = onChanceToSend(sendAll);
     return () => {
-      stopNetwork();
-      stopForeground();
+      stop();
       this.running.forEach((attempt) => attempt.abort());
     };
   }

@@ -1,7 +1,7 @@
 import { capitalize, formatDay, type ProgressPhoto } from '@midfoot/shared';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Column, Inline, List, PictureLabel, Text, Touchable } from '@/components';
+import { Column, GroupHeading, Inline, List, PictureLabel, Touchable } from '@/components';
 import { StoredPicture } from '@/features/media/picture';
 import { space } from '@/theme';
 
@@ -66,15 +66,9 @@ export function PhotoGrid({ photos, onPress, ...list }: PhotoGridProps) {
       renderItem={({ opensMonth, photos: row }, index) => (
         <Column gap="sm">
           {opensMonth ? (
-            <Text
-              role="heading"
-              aria-level={2}
-              kind="caps"
-              tone="faint"
-              style={index > 0 && styles.month}
-            >
+            <GroupHeading style={index > 0 && styles.month}>
               {formatDay(opensMonth, 'MMMM yyyy')}
-            </Text>
+            </GroupHeading>
           ) : null}
           <Inline>
             {COLUMNS.map((column) => (

@@ -1,4 +1,5 @@
 import {
+  AI_ESTIMATE,
   formScoresByLift,
   LIFT_LABELS,
   scoreBand,
@@ -21,7 +22,7 @@ function ScoreChart({ liftType, scores }: { liftType: LiftType; scores: FormScor
         range={range}
         ceiling={100}
         describe={({ value, estimated }) =>
-          `${value}, ${estimated ? 'AI estimate' : scoreBand(value)}`
+          `${value}, ${estimated ? AI_ESTIMATE : scoreBand(value)}`
         }
       />
       {scores.some((score) => score.estimated) && (

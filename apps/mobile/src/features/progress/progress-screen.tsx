@@ -1,5 +1,5 @@
-import { router, useLocalSearchParams } from 'expo-router';
-import { BelowFold, IconButton, Screen, Scroll, Segmented } from '@/components';
+import { router } from 'expo-router';
+import { BelowFold, IconButton, Scroll, ViewsTab } from '@/components';
 import { BodyView } from '@/features/body/body-view';
 import { GoalChecklist } from '@/features/goals/goal-checklist';
 import { MusclesView } from '@/features/muscles/muscles-view';
@@ -33,26 +33,13 @@ const VIEWS = [
 ] as const;
 
 export function ProgressScreen() {
-  const params = useLocalSearchParams<{ view?: string }>();
-  const { value, View } = VIEWS.find((view) => view.value === params.view) ?? VIEWS[0];
   return (
-    <Screen
-      tab
+    <ViewsTab
       title="Progress"
-      scroll={false}
+      views={VIEWS}
       actions={
         <IconButton icon="book-outline" label="Report" onPress={() => router.navigate('/report')} />
       }
-      pinned={
-        <Segmented
-          label="Progress views"
-          options={VIEWS}
-          value={value}
-          onChange={(view) => router.setParams({ view })}
-        />
-      }
-    >
-      <View />
-    </Screen>
+    />
   );
 }

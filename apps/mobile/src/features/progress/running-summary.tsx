@@ -1,6 +1,7 @@
 import {
   describeDay,
   distance,
+  dotted,
   formatPace,
   isRunner,
   runningBests,
@@ -23,7 +24,7 @@ function RunningFigures({ runs }: { runs: readonly CardioEntry[] }) {
   const best = (title: string, run: CardioEntry, figure: string | null, other: string | null) => (
     <Row
       title={title}
-      detail={[other, describeDay(run.date, today)].filter(Boolean).join(' · ')}
+      detail={dotted(other ?? '', describeDay(run.date, today))}
       value={<Text kind="strong">{figure}</Text>}
       onPress={() => router.push(`/cardio/${run.id}`)}
     />

@@ -1,7 +1,7 @@
 import { framedOnLifter, wholePicture, type FormAnalysis } from '@midfoot/shared';
-import { useState, type ComponentProps, type ReactNode } from 'react';
+import { type ComponentProps, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { Button, Column, Icon, Loading, Text } from '@/components';
+import { Button, Column, Icon, Loading, Text, useWidth } from '@/components';
 import { StoredPicture } from '@/features/media/picture';
 import { darkPalette, space, themedStyles } from '@/theme';
 import { Overlay, type Highlight } from './overlay';
@@ -47,7 +47,7 @@ const NO_REPS: never[] = [];
 export function Stage(props: StageProps) {
   const { analysis, playback, offsetSec = 0, height, drawn, zoomed = true } = props;
   const styles = useStyles();
-  const [width, setWidth] = useState(0);
+  const [width, onLayout] = useWidth();
   const { uri, replay, error, retry } = useReplay(analysis);
   const reps = analysis.measurement?.reps ?? NO_REPS;
   const size = { width, height };
@@ -55,11 +55,7 @@ export function Stage(props: StageProps) {
     replay && zoomed ? framedOnLifter(replay, reps, size) : wholePicture(replay ?? size, size);
 
   return (
-    <View
-      // In a browser a covered screen measures 0, which must not unload the video.
-      onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}
-      style={[styles.stage, !!uri && styles.playing, { height }]}
-    >
+    <View onLayout={onLayout} style={[styles.stage, !!uri && styles.playing, { height }]}>
       {uri && width > 0 ? (
         <>
           <View style={styles.picture}>

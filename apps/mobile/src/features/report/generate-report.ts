@@ -1,6 +1,7 @@
 import type { ReportChoices } from '@midfoot/shared';
 import { REPORT_RECORD_TYPES, writeReport } from '@midfoot/shared/report';
 import { readBase64 } from '@/platform/local-files';
+import { letScreenDraw } from '@/platform/pace';
 import { accountData, getProfile, getRecords, mediaUri } from '@/sync';
 import { reportDrafts } from './report-drafts';
 
@@ -17,8 +18,7 @@ const readPicture = (path: string) =>
 
 /** Writes a report from this device's records, and gives its id. Saving it goes on afterwards. */
 export async function generateReport(choices: ReportChoices): Promise<string> {
-  // Lets the spinner show before years of sets are added up.
-  await new Promise((resume) => setTimeout(resume, 30));
+  await letScreenDraw();
   const records = Object.fromEntries(REPORT_RECORD_TYPES.map((type) => [type, getRecords(type)]));
   const html = await writeReport({ ...choices, profile: getProfile(), records, readPicture });
   const { cache } = accountData().files;

@@ -1,12 +1,12 @@
 import { Stack } from 'expo-router';
 import { View } from 'react-native';
 import { FormCheckWatcher } from '@/features/form-check/form-check-watcher';
-import { ReportSaver } from '@/features/report/report-saver';
 import { BadgeAnnouncer } from '@/features/rewards/badge-announcer';
 import { FirstDownloadScreen } from '@/features/account/first-download-screen';
 import { useReducedMotion } from '@/platform/reduced-motion';
 import { useAccountData } from '@/sync';
 import { themedStyles, useFits } from '@/theme';
+import { DraftSender } from './draft-sender';
 import { SideRail } from './side-rail';
 import { StorageAlert } from './storage-alert';
 
@@ -27,7 +27,7 @@ export function SignedInLayout() {
         <StorageAlert />
         <BadgeAnnouncer />
         <FormCheckWatcher />
-        <ReportSaver />
+        <DraftSender />
       </View>
     </View>
   );

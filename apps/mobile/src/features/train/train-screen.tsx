@@ -1,5 +1,5 @@
-import { router, useLocalSearchParams } from 'expo-router';
-import { IconButton, Screen, Segmented } from '@/components';
+import { router } from 'expo-router';
+import { IconButton, ViewsTab } from '@/components';
 import { LogView } from '@/features/log/log-view';
 import { PlansView } from '@/features/plans/plans-view';
 import { ScheduleView } from '@/features/plans/schedule-view';
@@ -14,13 +14,10 @@ const VIEWS = [
 ] as const;
 
 export function TrainScreen() {
-  const params = useLocalSearchParams<{ view?: string }>();
-  const { value, View } = VIEWS.find((view) => view.value === params.view) ?? VIEWS[0];
   return (
-    <Screen
-      tab
+    <ViewsTab
       title="Train"
-      scroll={false}
+      views={VIEWS}
       actions={
         <>
           <SyncIndicator />
@@ -31,16 +28,6 @@ export function TrainScreen() {
           />
         </>
       }
-      pinned={
-        <Segmented
-          label="Train"
-          options={VIEWS}
-          value={value}
-          onChange={(view) => router.setParams({ view })}
-        />
-      }
-    >
-      <View />
-    </Screen>
+    />
   );
 }

@@ -1,6 +1,7 @@
 import { countOf, type Units } from '@midfoot/shared';
 import { bodyCsv, cardioCsv, workoutsCsv, type Logs } from '@midfoot/shared/csv';
 import { confirm } from '@/components';
+import { letScreenDraw } from '@/platform/pace';
 import { shareFile } from '@/platform/share';
 import { today } from '@/platform/today';
 import { accountData, downloadToCache, syncNow } from '@/sync';
@@ -14,8 +15,7 @@ const WRITERS: Record<keyof Logs, (logs: Logs, units: Units) => string> = {
 /** Written from this device's records, so it needs no connection. */
 export async function shareSpreadsheet(kind: keyof Logs, logs: Logs, units: Units): Promise<void> {
   const name = `midfoot-${kind}-${today()}.csv`;
-  // Lets the spinner show before years of sets are written out.
-  await new Promise((resume) => setTimeout(resume, 30));
+  await letScreenDraw();
   const uri = await accountData().files.cache.writeText(name, WRITERS[kind](logs, units));
   await shareFile({ uri, name, mimeType: 'text/csv' });
 }

@@ -1,5 +1,6 @@
 import {
   addSet,
+  dotted,
   editExercise,
   findExercise,
   setRows,
@@ -32,12 +33,10 @@ export function ExerciseBlock({ exercise, index, recordKey, controls }: Exercise
   // Sets that were passed over, such as warm-ups, are not what comes next.
   const next = rows[rows.map(({ set }) => set.done).lastIndexOf(true) + 1];
   const filmed = next ?? rows.at(-1);
-  const reminder = [
+  const reminder = dotted(
     prescription && `Plan: ${prescription}${/^[\d\s–-]+$/.test(prescription) ? ' reps' : ''}`,
     live && previousNotes && `Last note: ${previousNotes}`,
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  );
 
   return (
     <Column gap="sm" role="group" aria-label={name}>

@@ -2,7 +2,6 @@ import {
   describeDay,
   draftProgress,
   formatClock,
-  formatNumber,
   loggedSet,
   weight,
   workoutTotals,
@@ -33,7 +32,7 @@ export function OpenWorkoutStats({ draft, live }: { draft: WorkoutDraft; live: b
     sets: sets.map(loggedSet),
   }));
   const { volumeKg } = workoutTotals({ exercises }, useRecords('customExercise'));
-  const volume = formatNumber(weight.fromStored(volumeKg, units), 0);
+
   return (
     <Column>
       {/* Columns of one width, so that the running clock does not nudge its neighbours. */}
@@ -49,7 +48,7 @@ export function OpenWorkoutStats({ draft, live }: { draft: WorkoutDraft; live: b
           <Stat label="Sets" value={done} unit={`of ${total}`} />
         </Column>
         <Column grow>
-          <Stat label="Volume" value={volume} unit={weight.unit(units)} />
+          <Stat label="Volume" {...weight.figure(volumeKg, units, 0)} />
         </Column>
         <IconButton
           icon="create-outline"

@@ -1,4 +1,4 @@
-import { describeDay, LIFT_LABELS, type FormAnalysis } from '@midfoot/shared';
+import { AI_ESTIMATE, describeDay, LIFT_LABELS, type FormAnalysis } from '@midfoot/shared';
 import { useLocalSearchParams } from 'expo-router';
 import { EmptyState, OfflineBanner, Screen, Text } from '@/components';
 import { NotFoundScreen } from '@/features/shell/not-found-screen';
@@ -15,7 +15,7 @@ function Subject({ analysis: { liftType, date, score, scoreSource } }: { analysi
   const day = describeDay(date, useToday());
   return (
     <Text kind="small" tone="faint" centered>
-      {LIFT_LABELS[liftType]} · {day} · {scoreSource === 'estimated' ? 'AI estimate' : 'Score'}{' '}
+      {LIFT_LABELS[liftType]} · {day} · {scoreSource === 'estimated' ? AI_ESTIMATE : 'Score'}{' '}
       {score}
     </Text>
   );
