@@ -13,6 +13,7 @@ const WIDEST_MOVING_GAP_SEC = 0.32;
 const WIDEST_STILL_GAP_SEC = 0.68;
 /** Lost for longer than this, the person was out of sight rather than missed. */
 const WIDEST_FILLED_GAP = 4 * STRIDE;
+const SKIPPED_WHILE_AWAY = 2;
 
 const REMEMBERED = 4;
 
@@ -64,11 +65,14 @@ async function stride(reel: Reel, index: number, recent: Known) {
 async function walk(reel: Reel, [index, ...further]: number[], recent: Known): Promise<Sighting[]> {
   if (index === undefined) return [];
   const found = await stride(reel, index, recent);
-  if (!found) return walk(reel, further, recent);
+  const [last] = recent;
+  if (!found) {
+    const isOutOfSight = Math.abs(index - last.index) > WIDEST_FILLED_GAP;
+    return walk(reel, further.slice(isOutOfSight ? SKIPPED_WHILE_AWAY : 0), recent);
+  }
   const moves: WantsMore = (from, to, crop) =>
     to.atSec - from.atSec > WIDEST_STILL_GAP_SEC ||
     (to.atSec - from.atSec > WIDEST_MOVING_GAP_SEC && !reel.isStill(from, to, crop));
-  const [last] = recent;
   const [between, beyond] = await Promise.all([
     fillGap(reel, last.index < index ? [last, found] : [found, last], moves),
     walk(reel, further, [found, ...recent.slice(0, REMEMBERED - 1)]),
