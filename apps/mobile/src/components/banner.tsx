@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useOnline } from '@/platform/network';
+import { useSpokenAlert } from '@/platform/spoken-alert';
 import { corner, space, usePalette, type StateTone } from '@/theme';
 import { Button } from './button';
 import { Icon, type IconName } from './icon';
@@ -28,6 +29,7 @@ export function Banner({
   action,
 }: BannerProps) {
   const palette = usePalette();
+  useSpokenAlert(title);
   return (
     <View
       role="alert"

@@ -2,6 +2,7 @@ import type { ReactNode, Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { DayPicker } from '@/platform/day-picker';
 import type { DayPickerProps } from '@/platform/day-picker-props';
+import { useSpokenAlert } from '@/platform/spoken-alert';
 import { corner, font, space, themedStyles } from '@/theme';
 import { Icon, type IconName } from './icon';
 import { Column } from './layout';
@@ -27,6 +28,7 @@ export function Labelled({
   grow,
   children,
 }: LabelProps & { children: ReactNode }) {
+  useSpokenAlert(problem);
   return (
     <Column grow={grow} style={{ gap: 6 }}>
       {!hideLabel && (
@@ -36,7 +38,7 @@ export function Labelled({
       )}
       {children}
       {problem ? (
-        <Text role="alert" kind="small" tone="bad">
+        <Text role="alert" aria-live="polite" kind="small" tone="bad">
           {problem}
         </Text>
       ) : null}

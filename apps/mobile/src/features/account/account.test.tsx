@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import * as SecureStore from 'expo-secure-store';
-import { BackHandler, Platform } from 'react-native';
+import { AccessibilityInfo, BackHandler, Platform } from 'react-native';
 import { press } from '../../../test/phone';
 import { renderApp, SESSION } from '../../../test/render-app';
 
@@ -36,5 +36,16 @@ if (Platform.OS === 'android') {
 
     act(() => expect(listen.mock.lastCall[1]()).toBe(true));
     expect(screen.getByDisplayValue('Ada')).toBeOnTheScreen();
+  });
+}
+
+if (Platform.OS === 'ios') {
+  it('has VoiceOver say why signing in failed', async () => {
+    await renderApp('/', { signedIn: false });
+    fireEvent.changeText(screen.getByLabelText('Email'), SESSION.email);
+    fireEvent.changeText(screen.getByLabelText('Password'), 'long enough');
+    await press('Sign in');
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Needs connection');
   });
 }

@@ -1,4 +1,5 @@
 import { JOINTS, SINGLETON_ID } from '@midfoot/shared';
+import Slider from '@react-native-community/slider';
 import { setAudioModeAsync } from 'expo-audio';
 import { Camera, CameraView } from 'expo-camera';
 import { Directory, File, Paths, UploadType } from 'expo-file-system';
@@ -270,6 +271,14 @@ it('replays a cached video, and sets no rate on a paused one, which iOS would st
   expect(player).toMatchObject({ muted: true, audioMixingMode: 'mixWithOthers' });
   expect(player.currentTime).toBeCloseTo(2.02);
   expect(screen.getByTestId('skeleton').props.d).toMatch(/^M179/);
+  const timeline = () => screen.UNSAFE_getByType(Slider).props;
+  act(() => timeline().onSlidingStart());
+  act(() => timeline().onValueChange(3));
+  expect(player.scrubbingModeOptions).toEqual({ scrubbingModeEnabled: true });
+  act(() => timeline().onSlidingComplete());
+  expect(player.scrubbingModeOptions).toEqual({ scrubbingModeEnabled: false });
+  expect(player.currentTime).toBeCloseTo(3.02);
+
   await press('Speed: 1×');
   expect(player.playbackRate).toBeUndefined();
   await press('Play video');

@@ -6,7 +6,10 @@ import { createStore, useStore } from 'zustand';
 
 /** A video on the timeline, which starts `offsetSec` into it. */
 export interface Track {
-  player: Pick<VideoPlayer, 'currentTime' | 'playbackRate' | 'play' | 'pause'>;
+  player: Pick<
+    VideoPlayer,
+    'currentTime' | 'playbackRate' | 'scrubbingModeOptions' | 'play' | 'pause'
+  >;
   offsetSec: number;
   durationSec: number;
   fps: number;
@@ -97,6 +100,12 @@ export class Playback {
   pause(): void {
     const { atSec, playing } = this.state.getState();
     if (playing) this.show(atSec);
+  }
+
+  /** Outside this mode each seek on a phone cancels the last, and a drag would show no frames. */
+  setScrubbing(scrubbingModeEnabled: boolean): void {
+    for (const { player } of this.tracks) player.scrubbingModeOptions = { scrubbingModeEnabled };
+    this.show(this.state.getState().atSec);
   }
 
   toggle(): void {

@@ -1,6 +1,6 @@
 import type { MeasuredRep } from '@midfoot/shared';
 import Slider from '@react-native-community/slider';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { Inline, scoreTone, Text } from '@/components';
 import { corner, TOUCH, usePalette } from '@/theme';
 import { usePlaybackState, type Playback } from './playback';
@@ -56,7 +56,9 @@ export function Scrubber({
           disabled={lengthSec === 0}
           value={Math.min(atSec, lengthSec)}
           maximumValue={lengthSec || 1}
-          onSlidingStart={() => playback.pause()}
+          step={Platform.OS === 'android' ? lengthSec / STOPS_ON_ANDROID : undefined}
+          onSlidingStart={() => playback.setScrubbing(true)}
+          onSlidingComplete={() => playback.setScrubbing(false)}
           onValueChange={(value) => playback.show(value)}
           minimumTrackTintColor={palette.ink}
           maximumTrackTintColor={palette.pressed}
@@ -72,6 +74,8 @@ export function Scrubber({
 }
 
 const THUMB_RADIUS = 10;
+/** Its own 128 would lie half a second apart in a long clip. */
+const STOPS_ON_ANDROID = 600;
 
 const styles = StyleSheet.create({
   track: { flex: 1 },
