@@ -1,7 +1,7 @@
 import type { FormAnalysis, MeasuredCheck, MeasuredRep } from '@midfoot/shared';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Column, IconButton, PictureLabel, Touchable } from '@/components';
+import { BelowFold, Column, IconButton, PictureLabel, Touchable } from '@/components';
 import type { Playback } from '@/features/replay/playback';
 import { Stage } from '@/features/replay/stage';
 import { Transport } from '@/features/replay/transport';
@@ -63,7 +63,11 @@ export function ReplayPanel(props: ReplayPanelProps) {
         </View>
         <Transport playback={playback} reps={measurement?.reps} drawn={drawn} onDrawn={onDrawn} />
       </Column>
-      {measurement && <RepStrip measurement={measurement} playback={playback} onPlay={onPlayRep} />}
+      {measurement && (
+        <BelowFold>
+          <RepStrip measurement={measurement} playback={playback} onPlay={onPlayRep} />
+        </BelowFold>
+      )}
     </Column>
   );
 }

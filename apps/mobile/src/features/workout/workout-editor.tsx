@@ -15,7 +15,7 @@ import { KeypadBar } from './keypad-bar';
 import { trainingLog } from './open-workout';
 import { SetOptionsSheet } from './set-options-sheet';
 
-const EXERCISES_IN_VIEW = 2;
+const EXERCISES_IN_VIEW = 3;
 /** In a shorter window, the keypad's bar and the footer together would hide the sets. */
 const ROOM_FOR_TWO_BARS = 700;
 
