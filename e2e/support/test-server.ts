@@ -37,3 +37,5 @@ export async function startTestServer({ ai = standInAi, env, ...options }: TestS
     },
   };
 }
+
+export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
