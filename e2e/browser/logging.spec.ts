@@ -84,7 +84,7 @@ test('a repeated workout takes a tap a set, and survives a reload', async ({ pag
   await page.goto('/workout/leg-day');
   await button(page, 'Repeat workout').click();
   const [first, second, third] = [1, 2, 3].map((number) => setRow(page, 'Squat', number));
-  await first.tick.click();
+  await first.tick.dblclick();
   await second.weight.fill('1025');
   await second.tick.click();
   await button(page, 'Change it').click();

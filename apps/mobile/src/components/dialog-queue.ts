@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import { onBrowserMove } from '@/platform/browser-history';
 import type { ButtonKind } from './button';
 import type { IconName } from './icon';
 
@@ -23,6 +24,13 @@ interface OpenQuestion extends Question<unknown> {
 }
 
 export const useDialogQueue = create<{ questions: OpenQuestion[] }>(() => ({ questions: [] }));
+
+export function dismissQuestions(): void {
+  for (const question of useDialogQueue.getState().questions) question.answer();
+}
+
+// A question is about its screen, and must not outstay it.
+onBrowserMove(dismissQuestions);
 
 let lastId = 0;
 

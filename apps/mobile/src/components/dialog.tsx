@@ -1,5 +1,3 @@
-import { useEffect } from 'react';
-import { onBrowserMove } from '@/platform/browser-history';
 import { TopLayer } from '@/platform/layers';
 import { Button } from './button';
 import { useDialogQueue } from './dialog-queue';
@@ -10,8 +8,6 @@ import { Text } from './text';
 /** The question at the head of the queue. */
 export function Dialog() {
   const question = useDialogQueue(({ questions }) => questions[0]);
-  // A question is about its screen, and must not outstay it.
-  useEffect(() => question && onBrowserMove(() => question.answer()), [question]);
   if (!question) return null;
 
   const { id, title, message, choices, answer } = question;

@@ -2,8 +2,8 @@
 
 type Stop = (() => void) | undefined;
 
-/** Calls back when the browser's own Back or Forward has changed the screen. */
-export const onBrowserMove: (listener: () => void) => Stop = () => undefined;
+/** Calls back at the browser's own Back or Forward. */
+export const onBrowserMove: (listener: () => void) => void = () => {};
 
 /** While `isGuarded`, the browser's Back calls `onBack` instead, and a reload asks first. */
 export const guardBrowserExits: (isGuarded: () => boolean, onBack: () => void) => Stop = () =>

@@ -1,6 +1,6 @@
 import { countOf } from '@midfoot/shared';
 import { queryClient } from '@/api';
-import { clearToasts, toast, useDialogQueue } from '@/components';
+import { clearToasts, dismissQuestions, toast } from '@/components';
 import { accountData, eraseAccountData, hasDrafts, useAccountData } from '@/sync';
 
 /** What only this device has, in words. */
@@ -22,5 +22,5 @@ export function closeAccount(): void {
   useAccountData.setState({ data: undefined });
   queryClient.clear();
   clearToasts();
-  for (const question of useDialogQueue.getState().questions) question.answer();
+  dismissQuestions();
 }

@@ -86,8 +86,6 @@ export function TickCell(props: CellProps & { done: boolean; isNext: boolean }) 
       role="checkbox"
       aria-label={label}
       aria-checked={done}
-      // The second half of a double tap must not untick the set.
-      repeatable={!done}
       onPress={onPress}
       style={[styles.cell, styles.tick, isNext && styles.next, done && styles.done]}
     >
