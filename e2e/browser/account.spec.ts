@@ -93,8 +93,13 @@ test('Settings changes the name and units, and asks before losing an edit', asyn
   await expect(button(page, /^Ada L\./)).toBeVisible();
   await expectUsable(page);
 
+  const otherTab = await page.context().newPage();
+  await otherTab.goto('/');
+  await expect(button(otherTab, 'Settings')).toBeVisible();
   await button(page, 'Sign out').click();
   await expect(button(page, 'Sign in')).toBeVisible();
+  await expect(button(otherTab, 'Sign in')).toBeVisible();
+  await otherTab.close();
   expect((await lifter.call('GET', '/records')).status).toBe(401);
   await signIn(page, lifter);
   await button(page, 'Settings').click();

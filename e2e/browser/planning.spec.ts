@@ -78,7 +78,10 @@ test('a plan is written, scheduled, renamed, started and deleted', async ({ page
   await tab(page, 'Schedule').click();
   await expect(button(page, /^Sat.* Not planned/i)).toBeVisible();
   await button(page, 'Undo').click();
-  await expect(button(page, /^Sat.* Core/i)).toBeVisible();
+  await button(page, /^Sat.* Core/i).click();
+  await button(page, 'Train this day now').click();
+  await button(page, 'Discard it and start').click();
+  await expect(setRow(page, 'Plank', 3).tick).toBeVisible();
 });
 
 test("a form check's correctives and cue reach the next workout", async ({ page, lifter }) => {

@@ -8,7 +8,7 @@ import { IconButton } from './button';
 import { FadeIn } from './fade-in';
 import { Text } from './text';
 
-interface ModalCardProps extends LayerProps {
+export interface ModalCardProps extends LayerProps {
   layer: ComponentType<LayerProps>;
   /** Stays in view while the rest scrolls. */
   footer?: ReactNode;
@@ -38,7 +38,7 @@ export function ModalCard({ title, onClose, children, footer, layer: Layer }: Mo
           <FormScrollView
             tabIndex={footer ? 0 : undefined}
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.body}
+            contentContainerStyle={[styles.body, !!footer && styles.overFooter]}
           >
             {children}
           </FormScrollView>
@@ -72,6 +72,7 @@ const useStyles = themedStyles((palette) => ({
     paddingTop: space.sm,
   },
   title: { flex: 1, paddingVertical: 10 },
-  footer: { padding: space.lg, paddingTop: 0 },
   body: { gap: space.lg, padding: space.lg, paddingTop: space.xs },
+  overFooter: { paddingBottom: space.xs },
+  footer: { padding: space.lg, paddingTop: space.md },
 }));

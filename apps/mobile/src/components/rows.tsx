@@ -85,6 +85,7 @@ export const useRowStyles = themedStyles((palette) => ({
     flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
+    justifyContent: 'flex-end',
     alignItems: 'center',
     columnGap: space.md,
   },

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { customExerciseSchema, findExercise, type CustomExercise } from '@midfoot/shared';
 import { Controller, useForm } from 'react-hook-form';
-import { Button, Chips, Column, confirmDiscard, FormField, MultiChips, Sheet } from '@/components';
+import { Button, Chips, confirmDiscard, FormField, MultiChips, Sheet } from '@/components';
 import { newId } from '@/platform/ids';
 import { getRecords } from '@/sync';
 import { deleteCustomExercise, saveCustomExercise } from './custom-exercises';
@@ -54,7 +54,11 @@ export function CustomExerciseSheet({ exercise, name, onClose }: CustomExerciseS
   }
 
   return (
-    <Sheet title={exercise ? 'Edit exercise' : 'New exercise'} onClose={leave}>
+    <Sheet
+      title={exercise ? 'Edit exercise' : 'New exercise'}
+      onClose={leave}
+      footer={<Button label="Save exercise" onPress={save} />}
+    >
       <FormField control={control} name="name" label="Name" autoCapitalize="words" />
       <Controller
         control={control}
@@ -77,19 +81,16 @@ export function CustomExerciseSheet({ exercise, name, onClose }: CustomExerciseS
           <Chips label="Equipment" options={EQUIPMENT_OPTIONS} {...{ value, onChange }} />
         )}
       />
-      <Column gap="sm">
-        <Button label="Save exercise" onPress={save} />
-        {exercise && (
-          <Button
-            kind="destructive"
-            label="Delete exercise"
-            onPress={() => {
-              deleteCustomExercise(exercise);
-              onClose(null);
-            }}
-          />
-        )}
-      </Column>
+      {exercise && (
+        <Button
+          kind="destructive"
+          label="Delete exercise"
+          onPress={() => {
+            deleteCustomExercise(exercise);
+            onClose(null);
+          }}
+        />
+      )}
     </Sheet>
   );
 }

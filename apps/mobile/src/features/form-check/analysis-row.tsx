@@ -52,7 +52,7 @@ export function AnalysisRow({
           {dotted(describeDay(analysis.date, today), unbrokenSet)}
         </Text>
         {note ? (
-          <Text kind="small" tone="faint" numberOfLines={1}>
+          <Text kind="small" tone="faint" numberOfLines={3}>
             {note}
           </Text>
         ) : null}

@@ -1,6 +1,5 @@
 import { weekdayOf } from '@midfoot/shared';
 import { router } from 'expo-router';
-import { StyleSheet } from 'react-native';
 import { Button, Card, Column, Inline, Text } from '@/components';
 import { useScheduledDay } from '@/features/plans/plan-actions';
 import { showOpenWorkout, startWorkout, useHasOpenWorkout } from '@/features/workout/open-workout';
@@ -39,19 +38,19 @@ export function StartActions() {
           />
         </Card>
       )}
-      <Inline>
+      <Inline wrap>
         {isOpen ? (
-          <Button style={styles.action} label="Resume workout" onPress={showOpenWorkout} />
+          <Button grow label="Resume workout" onPress={showOpenWorkout} />
         ) : (
           <Button
-            style={styles.action}
+            grow
             kind={planDay ? 'secondary' : 'primary'}
             label={planDay ? 'Empty workout' : 'Start workout'}
             onPress={startWorkout}
           />
         )}
         <Button
-          style={styles.action}
+          grow
           kind="secondary"
           label="Log cardio"
           onPress={() => router.push('/cardio/new')}
@@ -60,6 +59,3 @@ export function StartActions() {
     </Column>
   );
 }
-
-// Each takes what its label needs before they share the rest, so that neither wraps.
-const styles = StyleSheet.create({ action: { flexGrow: 1, flexShrink: 1 } });

@@ -10,7 +10,19 @@ import {
 } from '@midfoot/shared';
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { Banner, CheckRow, Column, Row, Rows, Scroll, Sheet, Tag, Text } from '@/components';
+import {
+  Banner,
+  Button,
+  CheckRow,
+  Column,
+  Row,
+  Rows,
+  Scroll,
+  Sheet,
+  Tag,
+  Text,
+} from '@/components';
+import { startWorkout } from '@/features/workout/open-workout';
 import { useToday } from '@/platform/today';
 import { saveRecord, useRecords } from '@/sync';
 import { useScheduledWeek } from './plan-actions';
@@ -28,8 +40,19 @@ function WeekdaySheet({ weekday, name, scheduled, onClose }: WeekdaySheetProps) 
     saveRecord('scheduleDay', assignWeekday(weekday, assignment));
     onClose();
   }
+
+  const planDay = scheduled?.day;
+  function start() {
+    onClose();
+    return startWorkout({ planDay });
+  }
+
   return (
-    <Sheet title={name} onClose={onClose}>
+    <Sheet
+      title={name}
+      onClose={onClose}
+      footer={planDay && <Button icon="play" label="Train this day now" onPress={start} />}
+    >
       <Rows>
         <CheckRow
           role="radio"

@@ -45,8 +45,7 @@ export function WorkoutFields({ draft, edit }: { draft: WorkoutDraft; edit: Edit
         />
         <View style={{ width: 96 }}>
           <TextField
-            label="Duration"
-            suffix="min"
+            label="Minutes"
             inputMode="numeric"
             value={duration}
             problem={parseDuration(duration).problem}

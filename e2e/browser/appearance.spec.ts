@@ -1,0 +1,35 @@
+import { localDay } from '@midfoot/shared';
+import { generateHistory, historyRecords } from '../../dev/demo';
+import { button, expect, expectUsable, tab, test } from './support';
+
+test.use({ colorScheme: 'light', viewport: { width: 320, height: 568 } });
+
+const VIEWS = {
+  Train: ['Log', 'Schedule', 'Plans', 'Warm-up'],
+  Progress: ['Body', 'PRs', 'Muscles'],
+  Community: ['Community'],
+  Home: ['Home'],
+};
+
+test('the main screens are usable on a small phone in the light theme', async ({
+  page,
+  lifter,
+}) => {
+  const history = generateHistory({ years: 1, seed: 1, today: localDay(Date.now()) });
+  await lifter.pushAll(historyRecords(history));
+  await page.goto('/');
+  for (const [name, views] of Object.entries(VIEWS)) {
+    await tab(page, name).click();
+    for (const view of views) {
+      await tab(page, view).click();
+      await expectUsable(page);
+    }
+  }
+
+  for (const name of [/^Calendar/, /^Points/, /^(Start workout|Train anyway|Train again)/]) {
+    await button(page, name).click();
+    await expect(button(page, 'Go back')).toBeVisible();
+    await expectUsable(page);
+    await button(page, 'Go back').click();
+  }
+});
