@@ -1,6 +1,6 @@
 import { localDay } from '@midfoot/shared';
 import { generateHistory, historyRecords } from '../../dev/demo';
-import { button, expect, expectUsable, tab, test } from './support';
+import { button, expect, expectUsable, field, tab, test } from './support';
 
 test.use({ colorScheme: 'light', viewport: { width: 320, height: 568 } });
 
@@ -32,4 +32,21 @@ test('the main screens are usable on a small phone in the light theme', async ({
     await expectUsable(page);
     await button(page, 'Go back').click();
   }
+});
+
+test('the side rail waits for an unsaved form', async ({ page, lifter }) => {
+  const railLink = (name) => page.getByRole('link', { name });
+  await page.setViewportSize({ width: 1280, height: 800 });
+  await page.goto('/train');
+  await button(page, 'Log cardio').click();
+  await field(page, 'Duration').fill('30');
+  await railLink('Rewards').click();
+  await button(page, 'Keep editing').click();
+  await expect(field(page, 'Duration')).toHaveValue('30');
+  await railLink('Rewards').click();
+  await button(page, 'Discard').click();
+  await expect(page).toHaveURL('/rewards');
+  await railLink('Home').click();
+  await expect(page.getByRole('heading', { name: 'Home' })).toBeVisible();
+  expect(await lifter.list('cardioEntry')).toEqual([]);
 });

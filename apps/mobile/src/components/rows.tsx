@@ -89,6 +89,6 @@ export const useRowStyles = themedStyles((palette) => ({
     alignItems: 'center',
     columnGap: space.md,
   },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 112 },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 104 },
   control: { flexDirection: 'row', alignItems: 'center', paddingRight: space.sm },
 }));

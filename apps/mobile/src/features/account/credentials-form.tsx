@@ -59,7 +59,7 @@ export function CredentialsForm({ way }: { way: keyof typeof WAYS }) {
         {...password}
       />
       <RequestProblem error={entry.error} />
-      <Button label={submit} busy={entry.isPending} repeatable onPress={enter} />
+      <Button label={submit} busy={entry.isPending} onPress={enter} />
       <Inline gap="none" justify="center" wrap>
         <Text tone="soft">{other.question} </Text>
         <Button kind="plain" label={other.label} onPress={switchWay} />

@@ -43,7 +43,6 @@ export function CaptureControls({ capture }: { capture: Capture }) {
           icon="images-outline"
           label="Library"
           aria-label="Choose from library"
-          repeatable
           busy={open === 'picker'}
           onPress={fromLibrary}
         />

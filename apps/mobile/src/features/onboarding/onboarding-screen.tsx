@@ -79,13 +79,8 @@ export function OnboardingScreen() {
       width="form"
       footer={
         <Inline wrap>
-          {back && <Button grow kind="secondary" label="Back" repeatable onPress={back} />}
-          <Button
-            grow
-            label={isLast ? 'Start training' : 'Continue'}
-            repeatable
-            onPress={advance}
-          />
+          {back && <Button grow kind="secondary" label="Back" onPress={back} />}
+          <Button grow label={isLast ? 'Start training' : 'Continue'} onPress={advance} />
         </Inline>
       }
     >

@@ -40,7 +40,7 @@ export function PasswordScreen() {
           onSubmitEditing={() => submit()}
         />
         <RequestProblem error={change.error} />
-        <Button label="Save password" busy={change.isPending} repeatable onPress={submit} />
+        <Button label="Save password" busy={change.isPending} onPress={submit} />
       </Column>
     </Screen>
   );

@@ -82,7 +82,6 @@ export function SettingsScreen() {
         icon="log-out-outline"
         label="Sign out"
         busy={leaving.isPending}
-        repeatable
         onPress={leaving.mutate}
       />
       <Text kind="small" tone="faint" centered>

@@ -5,11 +5,9 @@ import { Icon, Text, Touchable, Wordmark } from '@/components';
 import { corner, space, themedStyles, TOUCH } from '@/theme';
 import { SHORTCUTS, TABS, type Destination } from './destinations';
 
-// The rail leads to top-level places, so it closes the screens that are stacked above the tabs.
-function goTo(href: string) {
-  if (router.canDismiss()) router.dismissAll();
-  router.navigate(href);
-}
+// Leaving and arriving are one move, so that a form with unsaved changes can hold up both.
+const goTo = (href: string) =>
+  router.canDismiss() ? router.dismissTo(href) : router.navigate(href);
 
 function RailLink({ href, label, icon, activeIcon }: Destination) {
   const styles = useStyles();
