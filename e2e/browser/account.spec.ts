@@ -36,7 +36,7 @@ test('a newcomer signs up, is onboarded and lands on Home', async ({ page }) => 
   await button(page, 'Continue').click();
   await page.getByRole('checkbox', { name: 'Running' }).click();
   await page.getByRole('checkbox', { name: 'Get stronger' }).click();
-  await button(page, 'Continue').dblclick({ delay: 50 });
+  await button(page, 'Continue').dblclick();
   await tab(page, 'lb · mi · in').click();
   await field(page, 'Body weight').fill('1805');
   await button(page, 'Start training').click();

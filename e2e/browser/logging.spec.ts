@@ -103,7 +103,7 @@ test('a repeated workout takes a tap a set, and survives a reload', async ({ pag
   await expect(page.getByRole('timer')).toHaveText(/^Rest0:\d\d$/);
   await button(page, 'Go back').click();
   await button(page, /Leg day in progress.*2 of 4 done/).click();
-  await button(page, 'Finish').click();
+  await button(page, 'Finish').dblclick();
   await expect(text(page, 'Squat, set 3')).toBeVisible();
   await button(page, 'Count as done').click();
 

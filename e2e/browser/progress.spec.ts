@@ -192,6 +192,7 @@ test.describe('on a Thursday', () => {
     await lifter.pushAll(
       historyRecords(generateHistory({ years: 1, seed: 7, today: '2024-03-14' })),
     );
+    await page.emulateMedia({ colorScheme: 'light' });
     await page.setViewportSize({ width: 320, height: 640 });
     await page.goto('/');
     for (const next of [

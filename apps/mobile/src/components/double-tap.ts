@@ -7,17 +7,23 @@ const WITHIN_POINTS = 24;
 interface Tap {
   pageX: number;
   pageY: number;
+  /** When the finger fell, in ms, however late a busy app hears of it. A click has `timeStamp`. */
+  timestamp?: number;
+  timeStamp?: number;
   /** A browser's own count of clicks in a row. */
   detail?: number;
 }
 
-let first = { pageX: 0, pageY: 0, at: -Infinity };
+let first: Tap | undefined;
 
-export function noteFirstTap({ pageX, pageY }: Tap): void {
-  first = { pageX, pageY, at: performance.now() };
+const timeOf = (tap: Tap) => tap.timestamp ?? tap.timeStamp ?? NaN;
+
+export function noteFirstTap(tap: Tap): void {
+  first = tap;
 }
 
-export const isSecondTap = ({ pageX, pageY, detail = 2 }: Tap) =>
-  detail > 1 &&
-  performance.now() - first.at < WITHIN_MS &&
-  Math.hypot(pageX - first.pageX, pageY - first.pageY) < WITHIN_POINTS;
+export const isSecondTap = (tap: Tap) =>
+  first !== undefined &&
+  (tap.detail ?? 2) > 1 &&
+  timeOf(tap) - timeOf(first) < WITHIN_MS &&
+  Math.hypot(tap.pageX - first.pageX, tap.pageY - first.pageY) < WITHIN_POINTS;

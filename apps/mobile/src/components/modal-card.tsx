@@ -5,6 +5,7 @@ import { FormScrollView } from '@/platform/form-scroll-view';
 import type { LayerProps } from '@/platform/layers';
 import { corner, space, themedStyles } from '@/theme';
 import { IconButton } from './button';
+import { isSecondTap } from './double-tap';
 import { FadeIn } from './fade-in';
 import { Text } from './text';
 
@@ -24,7 +25,7 @@ export function ModalCard({ title, onClose, children, footer, layer: Layer }: Mo
         <View
           style={StyleSheet.absoluteFill}
           onStartShouldSetResponder={() => true}
-          onResponderRelease={onClose}
+          onResponderRelease={({ nativeEvent }) => isSecondTap(nativeEvent) || onClose()}
         />
         <FadeIn
           style={[styles.card, { marginTop: top + space.lg, marginBottom: bottom + space.lg }]}
