@@ -37,7 +37,7 @@ export function Verdict({ analysis }: { analysis: FormAnalysis }) {
         <ScoreGauge large score={score} />
         <Column gap="none" align="flex-start" grow>
           <Inline wrap style={{ rowGap: 0 }}>
-            <Text kind="display" tone={scoreTone(score)}>
+            <Text kind="display" maxFontSizeMultiplier={1.2} tone={scoreTone(score)}>
               {capitalize(scoreBand(score))}
             </Text>
             {isEstimated(analysis) && <Tag icon="sparkles" label={AI_ESTIMATE} />}
