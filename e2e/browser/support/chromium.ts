@@ -1,8 +1,7 @@
-import { execFileSync } from 'node:child_process';
+import { findChromium } from '../../../apps/api/src/reports/chromium';
 
 export const LAUNCH_OPTIONS = {
-  executablePath:
-    process.env.CHROMIUM_PATH ?? execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim(),
+  executablePath: await findChromium({ chromiumPath: process.env.CHROMIUM_PATH }),
   args: ['--disable-gpu', '--disable-quic', '--use-fake-device-for-media-stream'],
 };
 
