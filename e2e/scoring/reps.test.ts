@@ -134,3 +134,14 @@ describe('without a listed lift', () => {
       expect(scoreTracks(tracks, lift)).toMatchObject({ reps: [], looksLike: 'other' });
   });
 });
+
+it('counts the shallow first reps of a set that deepens', () => {
+  const measured = measure({
+    lift: 'squat',
+    reps: 4,
+    faults: { shortRange: 0.75 },
+    faultReps: [1, 2],
+  });
+  expect(measured.reps).toHaveLength(4);
+  expect(checkOf(measured, 'depth').faultReps).toEqual([1, 2]);
+});

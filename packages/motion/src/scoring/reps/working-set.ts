@@ -14,6 +14,8 @@ import { weightHeights } from './weight-height';
 const WOBBLE = 0.38;
 /** A rise smaller than this is the unrack or the re-rack, unless it keeps the set's rhythm. */
 const RACKING = 0.55;
+/** A set may deepen as it goes: a rise this large that runs straight into a rep is one too. */
+const LEADING_IN = 0.48;
 const ALIKE = 0.25;
 
 const SHORTEST_REP_CM = 14;
@@ -41,6 +43,14 @@ const isTwin = (rep: Rep, rise: Rep) =>
 
 const isShortRepAfter = (rep: Rep, rise: Rep) =>
   follows(rep, rise) && travelOf(rise.lifting) >= SHORTEST_REP_CM;
+
+const withoutRacking = (rises: Rep[], fullTravel: number) =>
+  rises.reduceRight<Rep[]>((reps, rise) => {
+    const [next] = reps;
+    const travel = travelOf(rise.lifting);
+    const leadsIn = next && follows(rise, next) && travel >= LEADING_IN * travelOf(next.lifting);
+    return leadsIn || travel >= RACKING * fullTravel ? [rise, ...reps] : reps;
+  }, []);
 
 /** The reps, and each further rise that belongs with one of them. */
 function joinedBy(reps: Rep[], rises: Rep[], belong: (rep: Rep, rise: Rep) => boolean): Rep[] {
@@ -109,9 +119,7 @@ export function workingSet(poses: Pose[], pattern: Pattern, startsAtTop: boolean
   const ranges = all.map((rep) => Math.min(rangeOf(rep), 1.5 * travelOf(rep.lifting)));
   const fullTravel = Math.min(pattern.usualTravel, quantile(ranges, 0.8));
   const steadyTravel = Math.max(pattern.leastTravel, WOBBLE * fullTravel);
-  const full = risesOver(steadyTravel).filter(
-    ({ lifting }) => travelOf(lifting) >= RACKING * fullTravel,
-  );
+  const full = withoutRacking(risesOver(steadyTravel), fullTravel);
 
   const withTwins = joinedBy(full, risesIn(heights, steadyTravel, startsAtTop), isTwin);
   const reps = joinedBy(withTwins, all, isShortRepAfter);
