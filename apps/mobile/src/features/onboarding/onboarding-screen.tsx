@@ -1,4 +1,4 @@
-import { SINGLETON_ID, weight } from '@midfoot/shared';
+import { isUnlikelyBodyValue, SINGLETON_ID, weight } from '@midfoot/shared';
 import { useState } from 'react';
 import {
   Button,
@@ -43,8 +43,6 @@ const PAGES = [
   },
 ] as const;
 
-const isLikelyBodyWeight = (kg: number) => kg >= 25 && kg <= 300;
-
 export function OnboardingScreen() {
   const [step, setStep] = useState(0);
   const { control, trigger, handleSubmit } = useProfileForm();
@@ -55,7 +53,7 @@ export function OnboardingScreen() {
 
   const finish = handleSubmit(async (answers) => {
     const { bodyWeight, units } = answers;
-    if (bodyWeight && !isLikelyBodyWeight(bodyWeight)) {
+    if (bodyWeight && isUnlikelyBodyValue('weight', bodyWeight)) {
       if (
         !(await confirmUnlikely(`${weight.format(bodyWeight, units)} is an unusual body weight.`))
       )
