@@ -46,6 +46,31 @@ test.describe('on a Thursday', () => {
     await expect(button(page, 'Resume workout')).toBeVisible();
   });
 
+  test('a runner’s Home leads with a run, and an open workout shows its day', async ({
+    page,
+    lifter,
+  }) => {
+    const [profile] = await lifter.list('profile');
+    await lifter.push('profile', { ...profile, disciplines: ['Running'] });
+    await lifter.push(
+      'cardioEntry',
+      { date: '2024-03-10', type: 'run', durationMin: 50, distanceKm: 10 },
+      { date: '2024-03-11', type: 'run', durationMin: 25, distanceKm: 5 },
+      { date: '2024-03-13', type: 'bike', durationMin: 60, distanceKm: 30 },
+    );
+    await page.goto('/');
+    await expect(figure(page, 'Today')).toContainText(/Mar5 km run this week.*For lifting: chest/);
+    await figure(page, 'Today').getByRole('button').first().click();
+    await expect(page.getByRole('tab', { name: 'Run', selected: true })).toBeVisible();
+    await button(page, 'Go back').click();
+
+    await button(page, 'Start workout').click();
+    await button(page, 'Go back').click();
+    await expect(button(page, /in progress 0 of/)).toBeVisible();
+    await page.clock.fastForward('24:00:00');
+    await expect(button(page, /in progress Yesterday · 0 of/)).toBeVisible();
+  });
+
   test('the calendar calls for rest after three days, and opens their logs', async ({
     page,
     lifter,

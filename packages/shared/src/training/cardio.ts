@@ -37,8 +37,13 @@ export const weeklyDistance = (
   units: Units,
 ) => weeklyTotals(entries, from, to, (entry) => distance.fromStored(entry.distanceKm ?? 0, units));
 
+const isRunning = (discipline: string) => /^run/i.test(discipline);
+
 export const isRunner = (profile: Profile | undefined) =>
-  profile?.disciplines.some((discipline) => /^run/i.test(discipline)) ?? false;
+  profile?.disciplines.some(isRunning) ?? false;
+
+export const isOnlyRunner = (profile: Profile | undefined) =>
+  !!profile?.disciplines.length && profile.disciplines.every(isRunning);
 
 /** A sprint would otherwise hold the best pace for good. */
 const SHORTEST_PACED_RUN_KM = 1;

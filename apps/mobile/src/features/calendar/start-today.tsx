@@ -15,9 +15,12 @@ export function useSuggestedWorkout({ scheduled, groups }: DaySuggestion) {
 export function StartTodayButton({
   suggestion,
   grow,
+  secondary,
 }: {
   suggestion: DaySuggestion;
   grow?: boolean;
+  /** Something else is the day's main action. */
+  secondary?: boolean;
 }) {
   const planDay = useSuggestedWorkout(suggestion);
   if (useHasOpenWorkout()) {
@@ -29,8 +32,11 @@ export function StartTodayButton({
     );
   }
   const start = () => startWorkout({ planDay });
-  return isRestDay(suggestion) ? (
-    <Button grow={grow} kind="secondary" label="Train anyway" onPress={start} />
+  if (isRestDay(suggestion)) {
+    return <Button grow={grow} kind="secondary" label="Train anyway" onPress={start} />;
+  }
+  return secondary ? (
+    <Button grow={grow} kind="secondary" label="Start workout" onPress={start} />
   ) : (
     <Button grow={grow} icon="play" label="Start workout" onPress={start} />
   );

@@ -48,10 +48,12 @@ interface CardioFormProps {
   saved?: CardioEntry;
   /** The day of a new entry. */
   date?: string;
+  /** The type of a new entry, in place of the last one logged. */
+  type?: CardioEntry['type'];
   onDelete: () => void;
 }
 
-function CardioForm({ saved, date, onDelete }: CardioFormProps) {
+function CardioForm({ saved, date, type, onDelete }: CardioFormProps) {
   const units = useUnits();
   const today = useToday();
   const usualType = useRecords('cardioEntry')[0]?.type ?? 'run';
@@ -63,7 +65,7 @@ function CardioForm({ saved, date, onDelete }: CardioFormProps) {
     formState: { isDirty },
   } = useForm({
     resolver: zodResolver(schema),
-    defaultValues: cardioAsTyped(saved ?? { type: usualType, date: date ?? today }, units),
+    defaultValues: cardioAsTyped(saved ?? { type: type ?? usualType, date: date ?? today }, units),
   });
   const allowLeaving = useDiscardGuard(isDirty);
   const typed = useWatch({ control });
@@ -147,8 +149,15 @@ function CardioForm({ saved, date, onDelete }: CardioFormProps) {
 }
 
 export function CardioScreen() {
-  const { id, date } = useLocalSearchParams<{ id: string; date?: string }>();
+  const { id, date, type } = useLocalSearchParams<{ id: string; date?: string; type?: string }>();
   const [saved, remove] = useDeletable('cardioEntry', id, 'Cardio deleted');
   if (!saved && id !== 'new') return <NotFoundScreen what="entry" />;
-  return <CardioForm saved={saved} date={daySchema.safeParse(date).data} onDelete={remove} />;
+  return (
+    <CardioForm
+      saved={saved}
+      date={daySchema.safeParse(date).data}
+      type={CARDIO_TYPES.find((known) => known === type)}
+      onDelete={remove}
+    />
+  );
 }

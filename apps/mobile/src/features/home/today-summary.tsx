@@ -1,10 +1,17 @@
 import {
+  cardioTotals,
   countOf,
   datedWithin,
+  describeDay,
   describeSuggestion,
+  distance,
+  dotted,
   formatDay,
+  formatPace,
+  isOnlyRunner,
   isRestDay,
   isRunner,
+  mondayOf,
   trainingTotals,
   weight,
   type DaySuggestion,
@@ -16,6 +23,7 @@ import { StartTodayButton, useSuggestedWorkout } from '@/features/calendar/start
 import { useSuggestions } from '@/features/calendar/use-suggestions';
 import { CardioCard } from '@/features/log/log-cards';
 import { describePlanDay } from '@/features/plans/plan-days';
+import { useHasOpenWorkout } from '@/features/workout/open-workout';
 import { useProfile, useRecords, useUnits } from '@/sync';
 
 const LONGEST_HERO_TITLE = 16;
@@ -93,32 +101,63 @@ function Suggested({ suggestion }: { suggestion: DaySuggestion }) {
   );
 }
 
+/** The week's running leads, and the day's lifting is a line under it. */
+function Running({ suggestion }: { suggestion: DaySuggestion }) {
+  const { date, trained } = suggestion;
+  const units = useUnits();
+  const runs = useRecords('cardioEntry').filter(({ type }) => type === 'run');
+  const week = datedWithin(runs, mondayOf(date), date);
+  const { distanceKm } = cardioTotals(week);
+  const total = distanceKm
+    ? `${distance.format(distanceKm, units)} run`
+    : countOf(week.length, 'run');
+  const [last] = runs;
+  const { title, reason, also } = describeSuggestion(suggestion);
+  const lifting = `For lifting: ${title.toLowerCase()}. ${also ? `${also.title}.` : reason}`;
+  return (
+    <Words
+      title={week.length ? `${total} this week` : 'Time for a run'}
+      reason={
+        last
+          ? dotted(`Last run: ${describeDay(last.date, date)}`, formatPace(last, units) ?? false)
+          : 'Log one to see your pace and weekly distance.'
+      }
+    >
+      <Text kind="small" tone="faint">
+        {trained ? 'Today’s lifting is done.' : lifting}
+      </Text>
+    </Words>
+  );
+}
+
+function LogRunButton({ kind }: { kind: 'primary' | 'secondary' }) {
+  const open = () => router.navigate('/cardio/new?type=run');
+  return <Button grow kind={kind} label="Log a run" onPress={open} />;
+}
+
 export function TodaySummary() {
   const [today, tomorrow] = useSuggestions();
-  const runs = isRunner(useProfile());
+  const profile = useProfile();
+  const isLifting = useHasOpenWorkout() || !!today.scheduled?.day;
+  const runLeads = isOnlyRunner(profile) && !isLifting;
   const cardio = datedWithin(useRecords('cardioEntry'), today.date, today.date);
+  const lifting = today.trained ? (
+    <Done date={today.date} tomorrow={tomorrow} />
+  ) : (
+    <Suggested suggestion={today} />
+  );
   return (
     <Column role="group" aria-label="Today" gap="lg">
       <Column gap="xs">
         <Text kind="caps" tone="accent">
           Today · {formatDay(today.date, 'EEE d MMM')}
         </Text>
-        {today.trained ? (
-          <Done date={today.date} tomorrow={tomorrow} />
-        ) : (
-          <Suggested suggestion={today} />
-        )}
+        {runLeads ? <Running suggestion={today} /> : lifting}
       </Column>
       <Inline wrap>
-        <StartTodayButton grow suggestion={today} />
-        {runs && (
-          <Button
-            grow
-            kind="secondary"
-            label="Log a run"
-            onPress={() => router.navigate('/cardio/new')}
-          />
-        )}
+        {runLeads && <LogRunButton kind="primary" />}
+        <StartTodayButton grow secondary={runLeads} suggestion={today} />
+        {!runLeads && isRunner(profile) && <LogRunButton kind="secondary" />}
       </Inline>
       {cardio.map((entry) => (
         <CardioCard key={entry.id} entry={entry} />

@@ -62,7 +62,7 @@ export function RunningSummary() {
             icon="walk-outline"
             title="No runs yet"
             detail="Log one to see your weekly distance and best pace."
-            onPress={() => router.push('/cardio/new')}
+            onPress={() => router.push('/cardio/new?type=run')}
           />
         </Rows>
       )}

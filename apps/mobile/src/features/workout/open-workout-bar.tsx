@@ -1,7 +1,15 @@
-import { draftProgress, formatClock, secondsUntil, type WorkoutDraft } from '@midfoot/shared';
+import {
+  describeDay,
+  dotted,
+  draftProgress,
+  formatClock,
+  secondsUntil,
+  type WorkoutDraft,
+} from '@midfoot/shared';
 import { useIsFocused } from 'expo-router';
 import { Column, Icon, Text, Touchable } from '@/components';
 import { useClock } from '@/platform/clock';
+import { useToday } from '@/platform/today';
 import { useAccountData } from '@/sync';
 import { space, themedStyles } from '@/theme';
 import { openWorkout, showOpenWorkout } from './open-workout';
@@ -10,6 +18,7 @@ import { RestAlarm } from './rest-alarm';
 
 function ResumeBar({ draft }: { draft: WorkoutDraft }) {
   const styles = useStyles();
+  const today = useToday();
   const rest = useRest();
   const restLeft = useClock((nowMs) => secondsUntil(rest?.endsAtMs ?? 0, nowMs));
   const { done, total } = draftProgress(draft);
@@ -21,8 +30,11 @@ function ResumeBar({ draft }: { draft: WorkoutDraft }) {
           {draft.title || 'Workout'} in progress
         </Text>
         <Text kind="small" tone="soft" tabular numberOfLines={1}>
-          {total ? `${done} of ${total} done` : 'No exercises yet'}
-          {restLeft > 0 && ` · Rest ${formatClock(restLeft)}`}
+          {dotted(
+            draft.date < today && describeDay(draft.date, today),
+            total ? `${done} of ${total} done` : 'No exercises yet',
+            restLeft > 0 && `Rest ${formatClock(restLeft)}`,
+          )}
         </Text>
       </Column>
       <Text kind="label" tone="accent">
