@@ -155,7 +155,7 @@ test('a workout is corrected, backdated, deleted and brought back', async ({ pag
   await button(page, 'Go back').click();
   await button(page, 'Keep editing').click();
   await button(page, 'Save').click();
-  await expect(text(page, '120 kg × 5 · est. 1RM 140 kg')).toBeVisible();
+  await expect(text(page, '120 kg × 5 · est. 1RM 140.0 kg')).toBeVisible();
 
   await button(page, 'Delete workout').click();
   await expect(text(page, 'Your log starts here')).toBeVisible();

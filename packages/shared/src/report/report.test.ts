@@ -74,7 +74,12 @@ test('a PR has to beat the lifts before the range, and later ones are unknown', 
   });
   expect(text).toContain('Workouts 2 Personal records 1');
   expect(text).toContain('Volume lifted 950 kg +58% on the 28 days before');
-  expect(text).toContain('Squat 150 kg × 3 165 kg +25');
+  expect(text).toContain('Squat 150 kg × 3 165.0 kg +25.0');
+});
+
+test('a run keeps its seconds, and makes an active day', async () => {
+  const run = { id: 'c', date: '2026-03-02', type: 'run', durationMin: 24.5, distanceKm: 5 };
+  expect(await read({ cardioEntry: [run] })).toMatch(/Active days 1 of 28.*Run 24:30 5 km 4:54/);
 });
 
 test('an estimate is labelled, and kept out of the measured figures', async () => {

@@ -55,3 +55,18 @@ export const weight = quantity({ kg: 'kg', lb: 'lb' }, 0.45359237, (value) =>
 );
 export const distance = quantity({ kg: 'km', lb: 'mi' }, 1.609344, () => 2);
 export const bodyLength = quantity({ kg: 'cm', lb: 'in' }, 2.54, () => 1);
+
+const withDecimal = ({ value, unit }: ReturnType<Quantity['figure']>) => ({
+  value: value.includes('.') ? value : `${value}.0`,
+  unit,
+});
+
+/** An estimated 1RM is no load on a bar: it always has one decimal, so a column of them lines up. */
+export const oneRepMax = {
+  figure: (kg: number, units: Units) => withDecimal(weight.figure(kg, units, 1)),
+  change: (kg: number, units: Units) => withDecimal(weight.change(kg, units, 1)),
+  format(kg: number, units: Units): string {
+    const { value, unit } = oneRepMax.figure(kg, units);
+    return `${value} ${unit}`;
+  },
+};

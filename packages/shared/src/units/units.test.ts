@@ -4,6 +4,7 @@ import {
   distance,
   formatChange,
   formatNumber,
+  oneRepMax,
   parseMinutes,
   parseNumber,
   parseWholeNumber,
@@ -14,6 +15,12 @@ describe('quantities', () => {
   it('shows 100 kg as 220.5 lb, and as 100 kg again', () => {
     expect(weight.format(100, 'lb')).toBe('220.5 lb');
     expect(weight.format(100, 'kg')).toBe('100 kg');
+  });
+
+  it('gives every estimated 1RM one decimal', () => {
+    const shown = [96.25, 99.17, 140, 1000].map((kg) => oneRepMax.format(kg, 'kg'));
+    expect(shown).toEqual(['96.3 kg', '99.2 kg', '140.0 kg', '1,000.0 kg']);
+    expect(oneRepMax.change(weight.toStored(1, 'lb'), 'lb')).toEqual({ value: '+1.0', unit: 'lb' });
   });
 
   it('reads back any load made of plates exactly as it was typed', () => {

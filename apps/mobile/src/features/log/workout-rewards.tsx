@@ -2,6 +2,7 @@ import {
   countOf,
   hasCountedSet,
   POINT_RULES,
+  oneRepMax,
   weight,
   type PersonalRecord,
   type Workout,
@@ -40,7 +41,7 @@ export function RecordsSet({ records }: { records: readonly PersonalRecord[] }) 
             icon="trophy"
             tone="gold"
             title={lift}
-            detail={`${weight.format(weightKg, units)} × ${reps} · est. 1RM ${weight.format(est1RM, units)}`}
+            detail={`${weight.format(weightKg, units)} × ${reps} · est. 1RM ${oneRepMax.format(est1RM, units)}`}
             onPress={() => router.push({ pathname: '/lift', params: { name: lift } })}
           />
         ))}

@@ -1,4 +1,11 @@
-import { daysBetween, describeDay, weight, type LiftHistory, type Units } from '@midfoot/shared';
+import {
+  daysBetween,
+  describeDay,
+  oneRepMax,
+  weight,
+  type LiftHistory,
+  type Units,
+} from '@midfoot/shared';
 import { router } from 'expo-router';
 import { Column, Icon, Inline, Row, Text } from '@/components';
 import { useToday } from '@/platform/today';
@@ -27,7 +34,7 @@ export function LiftRow({ lift: { name, best, heaviestSingle } }: { lift: LiftHi
           <Inline gap="xs">
             {isFresh && <Icon name="trophy" size={13} tone="gold" />}
             <Text kind="strong" tone={isFresh ? 'gold' : 'ink'}>
-              {weight.format(best.est1RM, units)}
+              {oneRepMax.format(best.est1RM, units)}
             </Text>
           </Inline>
           <Text kind="small" tone="faint">

@@ -3,6 +3,7 @@ import {
   describeDay,
   gainSince,
   liftKey,
+  oneRepMax,
   weight,
   type LiftHistory,
   type LiftSession,
@@ -41,7 +42,7 @@ function LiftTrend({ lift }: { lift: LiftHistory }) {
 
   return (
     <Column gap="lg">
-      <Hero label="Best estimated 1RM" tone="gold" {...weight.figure(best.est1RM, units)}>
+      <Hero label="Best estimated 1RM" tone="gold" {...oneRepMax.figure(best.est1RM, units)}>
         <Text kind="small" tone="soft">
           From {loadAndReps(best, units)} · {describeDay(best.date, today)}
         </Text>
@@ -52,7 +53,7 @@ function LiftTrend({ lift }: { lift: LiftHistory }) {
         range={range}
         toAxis={(value) => weight.fromStored(value, units)}
         describe={(point) =>
-          `${weight.format(point.value, units)} (${weight.shown(point.weightKg, units)} × ${point.reps})`
+          `${oneRepMax.format(point.value, units)} (${weight.shown(point.weightKg, units)} × ${point.reps})`
         }
       />
       <Stats>
@@ -60,7 +61,10 @@ function LiftTrend({ lift }: { lift: LiftHistory }) {
           label="Heaviest single"
           {...(heaviestSingle ? weight.figure(heaviestSingle.weightKg, units) : NO_FIGURE)}
         />
-        <Stat label="Gain in this range" {...weight.change(gainSince(lift, range.from), units)} />
+        <Stat
+          label="Gain in this range"
+          {...oneRepMax.change(gainSince(lift, range.from), units)}
+        />
       </Stats>
     </Column>
   );
@@ -78,7 +82,7 @@ function SessionRow({ session }: { session: LiftSession }) {
         value={
           <Inline>
             {session.isRecord && <Tag label="PR" tone="gold" icon="trophy" />}
-            <Text tone="soft">{weight.format(session.est1RM, units)}</Text>
+            <Text tone="soft">{oneRepMax.format(session.est1RM, units)}</Text>
           </Inline>
         }
       />

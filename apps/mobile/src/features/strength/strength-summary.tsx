@@ -1,4 +1,4 @@
-import { describeDay, weight } from '@midfoot/shared';
+import { describeDay, oneRepMax } from '@midfoot/shared';
 import { router } from 'expo-router';
 import { Hero, Row, Rows, Section, Text } from '@/components';
 import { usePersonalRecords } from '@/features/rewards/use-rewards';
@@ -16,7 +16,7 @@ function LatestRecord() {
   // A workout's main lift comes first.
   const latest = records.find((record) => record.workoutId === records.at(-1)?.workoutId);
   if (!latest) return null;
-  const { value, unit } = weight.figure(latest.est1RM, units);
+  const { value, unit } = oneRepMax.figure(latest.est1RM, units);
   return (
     <Hero label="Latest PR" value={value} unit={`${unit} est. 1RM`} tone="gold">
       <Text kind="small" tone="soft">

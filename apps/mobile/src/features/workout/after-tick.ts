@@ -1,11 +1,10 @@
 import {
   bestsUpTo,
   findRow,
-  formatChange,
   isBackdated,
   noteTick,
   recordSets,
-  weight,
+  oneRepMax,
   type SetAddress,
   type WorkoutDraft,
 } from '@midfoot/shared';
@@ -29,9 +28,9 @@ function announceRecord(draft: WorkoutDraft, at: SetAddress) {
   // Every first attempt at a lift is a PR too: its row's mark says enough.
   if (!record?.formerKg) return;
   const units = getUnits();
-  const gain = formatChange(weight.fromStored(record.est1RM - record.formerKg, units));
+  const gain = oneRepMax.change(record.est1RM - record.formerKg, units).value;
   haptic('success');
-  toast(`New PR: est. 1RM ${weight.format(record.est1RM, units)} (${gain})`, {
+  toast(`New PR: est. 1RM ${oneRepMax.format(record.est1RM, units)} (${gain})`, {
     icon: 'trophy',
     tone: 'gold',
   });

@@ -1,5 +1,5 @@
 import { CARDIO_TYPES, type CardioEntry, type Units } from '../../contracts';
-import { formatDay, formatMinutes } from '../../dates';
+import { formatClock, formatDay, formatMinutes } from '../../dates';
 import { cardioTotals, formatPace, runningBests } from '../../training';
 import { capitalize, distance, formatNumber } from '../../units';
 import { barChart } from '../charts/bar-chart';
@@ -14,8 +14,8 @@ const MOST_SESSIONS = 20;
 
 type Effort = Pick<CardioEntry, 'durationMin' | 'distanceKm'>;
 
-const effortColumns = (units: Units) => [
-  { title: 'Time', width: 100, cell: ({ durationMin }: Effort) => formatMinutes(durationMin) },
+const effortColumns = (units: Units, time: (minutes: number) => string) => [
+  { title: 'Time', width: 100, cell: ({ durationMin }: Effort) => time(durationMin) },
   {
     title: 'Distance',
     width: 100,
@@ -62,7 +62,7 @@ function byActivity({ cardio: entries, units }: Sources) {
     table(activities, [
       { title: 'Activity', text: ({ type }) => capitalize(type) },
       { title: 'Sessions', width: 80, cell: ({ sessions }) => formatNumber(sessions) },
-      ...effortColumns(units),
+      ...effortColumns(units, formatMinutes),
     ]),
   );
 }
@@ -75,7 +75,7 @@ function sessionList({ cardio: entries, units }: Sources) {
     table(shown, [
       { title: 'Date', width: 88, align: 'start', cell: ({ date }) => formatDay(date) },
       { title: 'Activity', text: ({ type }) => capitalize(type), details: ({ notes }) => [notes] },
-      ...effortColumns(units),
+      ...effortColumns(units, (minutes) => formatClock(minutes * 60)),
       { title: 'Pace', width: 100, cell: (entry) => formatPace(entry, units) },
     ]),
   );

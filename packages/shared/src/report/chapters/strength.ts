@@ -3,7 +3,7 @@ import { LIFT_TYPES, type WorkoutExercise } from '../../contracts';
 import { formatDay } from '../../dates';
 import { describeSet } from '../../logging';
 import { datedWithin, gainSince, liftHistories, liftOf, workoutTotals } from '../../training';
-import { dotted, formatChange, formatNumber, weight } from '../../units';
+import { dotted, formatNumber, oneRepMax, weight } from '../../units';
 import { smallCharts } from '../charts/line-chart';
 import { markup } from '../markup';
 import { hero } from '../parts/figures';
@@ -31,7 +31,7 @@ function biggestGain(lifts: Lifts, { units }: Sources) {
   const [lift] = [...lifts].sort((a, b) => b.gainKg - a.gainKg);
   if (!lift?.gainKg) return [];
   const remark = `${lift.name}, to ${weight.format(lift.best.est1RM, units)}`;
-  const gain = weight.change(lift.gainKg, units);
+  const gain = oneRepMax.change(lift.gainKg, units);
   return [hero({ label: 'Biggest gain in estimated 1RM', ...gain, remark, tone: 'gold' })];
 }
 
@@ -44,7 +44,7 @@ function trends(lifts: Lifts, sources: Sources) {
     .slice(0, MOST.charts);
   const charts = charted.map(({ name, best, sessions }) => ({
     title: name,
-    figure: `PR ${weight.format(best.est1RM, units)}`,
+    figure: `PR ${oneRepMax.format(best.est1RM, units)}`,
     points: sessions.map((one) => ({ ...one, value: weight.fromStored(one.est1RM, units) })),
   }));
   const aside = dotted(shownOf('main', charted, lifts), 'A gold dot is a PR');
@@ -62,12 +62,12 @@ function standingRecords(lifts: Lifts, { units, to }: Sources) {
       {
         title: 'Est. 1RM',
         width: 80,
-        cell: ({ best }) => markup`<b>${weight.format(best.est1RM, units)}</b>`,
+        cell: ({ best }) => markup`<b>${oneRepMax.format(best.est1RM, units)}</b>`,
       },
       {
         title: 'Gain in range',
         width: 92,
-        cell: ({ gainKg }) => gainKg > 0 && formatChange(weight.fromStored(gainKg, units)),
+        cell: ({ gainKg }) => gainKg > 0 && oneRepMax.change(gainKg, units).value,
       },
       {
         title: 'Heaviest single',
@@ -90,7 +90,7 @@ function newRecords({ personalRecords, units }: Sources) {
       {
         title: 'Est. 1RM',
         width: 106,
-        cell: ({ est1RM }) => markup`<b class="gold">${weight.format(est1RM, units)}</b>`,
+        cell: ({ est1RM }) => markup`<b class="gold">${oneRepMax.format(est1RM, units)}</b>`,
       },
     ]),
   );

@@ -76,7 +76,7 @@ export const summary: Chapter = {
       ),
       ...stats([
         {
-          label: 'Days trained',
+          label: 'Active days',
           value: formatNumber(days.size),
           unit: `of ${formatNumber(daysIn(sources))}`,
         },

@@ -2,7 +2,7 @@ import { LIFT_LABELS } from '../../contracts';
 import { formatDay } from '../../dates';
 import { workoutTitle } from '../../logging';
 import { formatPace, formScores, runningBests, workoutTotals } from '../../training';
-import { distance, weight } from '../../units';
+import { distance, oneRepMax, weight } from '../../units';
 import { markup } from '../markup';
 import type { Sources } from '../sources';
 import { table } from './table';
@@ -32,7 +32,7 @@ export function highlights({
     record && {
       what: 'Heaviest PR',
       name: record.lift,
-      figure: `${weight.format(record.est1RM, units)} est. 1RM`,
+      figure: `${oneRepMax.format(record.est1RM, units)} est. 1RM`,
       date: record.date,
     },
     workout && {
