@@ -51,7 +51,11 @@ test.describe('on a Thursday', () => {
     lifter,
   }) => {
     const [profile] = await lifter.list('profile');
-    await lifter.push('profile', { ...profile, disciplines: ['Running'] });
+    await lifter.push('profile', {
+      ...profile,
+      disciplines: ['Running'],
+      updatedAt: new Date().toISOString(),
+    });
     await lifter.push(
       'cardioEntry',
       { date: '2024-03-10', type: 'run', durationMin: 50, distanceKm: 10 },

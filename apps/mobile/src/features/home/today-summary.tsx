@@ -112,8 +112,8 @@ function Running({ suggestion }: { suggestion: DaySuggestion }) {
     ? `${distance.format(distanceKm, units)} run`
     : countOf(week.length, 'run');
   const [last] = runs;
-  const { title, reason, also } = describeSuggestion(suggestion);
-  const lifting = `For lifting: ${title.toLowerCase()}. ${also ? `${also.title}.` : reason}`;
+  const { title, also } = describeSuggestion(suggestion);
+  const lifting = dotted(`For lifting: ${title.toLowerCase()}`, also?.title);
   return (
     <Words
       title={week.length ? `${total} this week` : 'Time for a run'}
