@@ -54,8 +54,9 @@ export const toHdr = (curve: 'arib-std-b67' | 'smpte2084') =>
 
 export const PHONE_COPIES = {
   mirrored: (source) => copyOf(source, `-vf hflip ${H264}`),
+  // Chapters would be a second track, which would get the tag.
   'rotation tag': async (source) =>
-    withQuarterTurnTag(await copyOf(source, `-vf transpose=cclock ${H264}`)),
+    withQuarterTurnTag(await copyOf(source, `-vf transpose=cclock -map_chapters -1 ${H264}`)),
   HEVC: (source) => copyOf(source, `${HEVC} -crf 22 -f mov`),
   HDR: (source) => copyOf(source, toHdr('arib-std-b67')),
   'variable rate': (source) =>
