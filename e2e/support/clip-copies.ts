@@ -37,7 +37,8 @@ export function copyOf(source: string | string[], options: string, inputOptions 
 function withQuarterTurnTag(source: string) {
   return cached([source], 'quarter turn', async (file) => {
     const bytes = await readFile(source);
-    const matrix = bytes.lastIndexOf('tkhd') + 44;
+    // The picture's track comes first. A timecode track may follow it.
+    const matrix = bytes.indexOf('tkhd', bytes.lastIndexOf('moov')) + 44;
     [0, 1, 0, -1, 0].forEach((value, at) => bytes.writeInt32BE(value * 2 ** 16, matrix + at * 4));
     await writeFile(file, bytes);
   });
@@ -54,9 +55,8 @@ export const toHdr = (curve: 'arib-std-b67' | 'smpte2084') =>
 
 export const PHONE_COPIES = {
   mirrored: (source) => copyOf(source, `-vf hflip ${H264}`),
-  // Chapters would be a second track, which would get the tag.
   'rotation tag': async (source) =>
-    withQuarterTurnTag(await copyOf(source, `-vf transpose=cclock -map_chapters -1 ${H264}`)),
+    withQuarterTurnTag(await copyOf(source, `-vf transpose=cclock ${H264}`)),
   HEVC: (source) => copyOf(source, `${HEVC} -crf 22 -f mov`),
   HDR: (source) => copyOf(source, toHdr('arib-std-b67')),
   'variable rate': (source) =>
