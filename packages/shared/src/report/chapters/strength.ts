@@ -30,7 +30,7 @@ type Lifts = ReturnType<typeof trainedLifts>;
 function biggestGain(lifts: Lifts, { units }: Sources) {
   const [lift] = [...lifts].sort((a, b) => b.gainKg - a.gainKg);
   if (!lift?.gainKg) return [];
-  const remark = `${lift.name}, to ${weight.format(lift.best.est1RM, units)}`;
+  const remark = `${lift.name}, to ${oneRepMax.format(lift.best.est1RM, units)}`;
   const gain = oneRepMax.change(lift.gainKg, units);
   return [hero({ label: 'Biggest gain in estimated 1RM', ...gain, remark, tone: 'gold' })];
 }
